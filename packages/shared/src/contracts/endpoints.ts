@@ -1,0 +1,32 @@
+import type { z } from 'zod'
+import { accountEndpoints } from './accounts'
+import { commentEndpoints } from './comments'
+import { memberEndpoints } from './members'
+import { passkeyEndpoints } from './passkeys'
+import { photoEndpoints } from './photos'
+import { postEndpoints } from './posts'
+
+/** The whole HTTP API. Validation, routes, the client and the OpenAPI document all read this. */
+export const endpoints = {
+  ...accountEndpoints,
+  ...commentEndpoints,
+  ...memberEndpoints,
+  ...passkeyEndpoints,
+  ...photoEndpoints,
+  ...postEndpoints,
+}
+
+export type Endpoints = typeof endpoints
+
+export type EndpointName = keyof Endpoints
+
+type SchemaOf<Name extends EndpointName, Part extends string> =
+  Endpoints[Name] extends Record<Part, infer Schema> ? Schema : z.ZodVoid
+
+/** What a caller sends. */
+export type Sent<Name extends EndpointName> = z.input<SchemaOf<Name, 'input'>>
+
+/** What a service receives: checked, cleaned and with defaults filled in. */
+export type Input<Name extends EndpointName> = z.output<SchemaOf<Name, 'input'>>
+
+export type Output<Name extends EndpointName> = z.output<SchemaOf<Name, 'output'>>
