@@ -1,0 +1,22 @@
+import type { JobPayloads } from '../db/job-queue'
+import type { Parts } from '../parts'
+import { clearExpiredCodes } from '../services/accounts/codes'
+import { clearExpiredChallenges } from '../services/passkeys/ceremony'
+import { removePhotoFiles } from '../services/photos/files'
+import { clearAbandonedUploads } from '../services/photos/uploads'
+
+type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> }
+
+/** Cron patterns of the jobs that run by the clock, each on one server only. */
+export const schedule: Partial<Record<keyof JobPayloads, string>> = {
+  clearExpired: '*/10 * * * *',
+}
+
+export const createTasks = (parts: Parts): Tasks => ({
+  async clearExpired() {
+    await clearExpiredCodes(parts.db)
+    await clearExpiredChallenges(parts.db)
+    await clearAbandonedUploads(parts.db)
+  },
+  removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
+})

@@ -1,0 +1,11 @@
+export interface Mail {
+  to: string
+  subject: string
+  /** Plain text, so that nothing a member wrote can become markup. */
+  text: string
+}
+
+export interface Mailer {
+  /** Resolves once the mail is accepted; rejects with `address_refused` or `mail_unavailable`. */
+  send(mail: Mail): Promise<void>
+}

@@ -1,0 +1,18 @@
+import type { Endpoints } from '@whiskerhood/shared'
+import type { Parts } from '../parts'
+import { createAccountRoutes } from './account-routes'
+import { createCommentRoutes } from './comment-routes'
+import type { Handlers } from './handlers'
+import { createMemberRoutes } from './member-routes'
+import { createPasskeyRoutes } from './passkey-routes'
+import { createPhotoRoutes } from './photo-routes'
+import { createPostRoutes } from './post-routes'
+
+export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
+  ...createAccountRoutes(parts),
+  ...createCommentRoutes(parts),
+  ...createMemberRoutes(parts),
+  ...createPasskeyRoutes(parts),
+  ...createPhotoRoutes(parts),
+  ...createPostRoutes(parts),
+})

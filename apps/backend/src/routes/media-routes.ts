@@ -1,0 +1,25 @@
+import { ApiError, idField } from '@whiskerhood/shared'
+import { Router } from 'express'
+import { z } from 'zod'
+import { viewerOf } from '../middleware/caller'
+import type { Parts } from '../parts'
+import { requirePhotoAccess } from '../services/photos/access'
+import { photoFileName, photoSizes } from '../services/photos/files'
+
+const photoAddress = z.object({ id: idField, size: z.enum(photoSizes) })
+
+const headers = {
+  // A shared cache would go on serving a photo after it is hidden or deleted.
+  'cache-control': 'private, max-age=3600',
+  'cross-origin-resource-policy': 'cross-origin',
+}
+
+export const createMediaRoutes = ({ db, settings }: Parts): Router =>
+  Router().get('/media/:id/:size.jpg', async (request, response) => {
+    const photo = photoAddress.safeParse(request.params).data
+    if (!photo) throw new ApiError('not_found')
+    await requirePhotoAccess(db, await viewerOf(db, request), photo.id)
+    response
+      .vary('authorization')
+      .sendFile(photoFileName(photo.id, photo.size), { root: settings.mediaDir, headers })
+  })

@@ -1,0 +1,65 @@
+import { once } from 'node:events'
+import { createServer, type Server } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import { API_PREFIX } from '@whiskerhood/shared'
+import express, { type Express } from 'express'
+import helmet from 'helmet'
+import { startJobs } from './jobs/runner'
+import { handleErrors, refuseUnknownPath } from './middleware/error-handler'
+import { logRequests } from './middleware/request-log'
+import type { Parts } from './parts'
+import { createApiRouter } from './routes/api-router'
+import { createAssociationRoutes } from './routes/association-routes'
+import { createHealthRoutes } from './routes/health-routes'
+import { createMediaRoutes } from './routes/media-routes'
+
+const SHUTDOWN_GRACE_MS = 20_000
+
+export interface RunningServer {
+  port: number
+  /** Finishes the requests and jobs in flight, then closes the database. */
+  stop(): Promise<void>
+}
+
+function mountRoutes(app: Express, parts: Parts): Express {
+  const isHttps = parts.settings.publicUrl.startsWith('https:')
+  const directives = { upgradeInsecureRequests: isHttps ? [] : null }
+  return app
+    .set('trust proxy', parts.settings.trustedProxies)
+    .disable('etag')
+    .use(logRequests(parts.log))
+    .use(helmet({ contentSecurityPolicy: { directives } }))
+    .use(API_PREFIX, createApiRouter(parts))
+    .use(createMediaRoutes(parts))
+    .use(createHealthRoutes(parts))
+    .use(createAssociationRoutes(parts))
+    .use(refuseUnknownPath)
+    .use(handleErrors(parts.log))
+}
+
+async function drain(server: Server): Promise<void> {
+  // `close` ends only the connections that are idle at that moment; the rest end after a reply.
+  server.prependListener('request', (_request, response) => {
+    response.setHeader('connection', 'close')
+  })
+  const sweep = setInterval(() => server.closeIdleConnections(), 100)
+  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS)
+  await once(server.close(), 'close')
+  clearInterval(sweep)
+  clearTimeout(deadline)
+}
+
+/** Serves HTTP and runs jobs. An entry point can hand in an `app` with middleware of its own. */
+export async function startServer(parts: Parts, app = express()): Promise<RunningServer> {
+  const server = createServer(mountRoutes(app, parts))
+  await once(server.listen(parts.settings.port, parts.settings.host), 'listening')
+  const jobs = await startJobs(parts)
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([drain(server), jobs.stop()])
+      await parts.db.close()
+    },
+  }
+}

@@ -1,0 +1,32 @@
+import { hash, randomBytes } from 'node:crypto'
+import { ApiError, type Me, type Session } from '@whiskerhood/shared'
+import sql from 'sql-template-tag'
+import type { Queries } from '../../db/database'
+import { getMe } from './me'
+
+export interface Viewer extends Pick<Me, 'id' | 'role' | 'status'> {
+  sessionId: string
+}
+
+const hashToken = (token: string) => hash('sha256', token, 'buffer')
+
+export async function startSession(db: Queries, memberId: string): Promise<Session> {
+  const token = randomBytes(32).toString('base64url')
+  await db.run(sql`
+    INSERT INTO sessions (token_hash, member_id) VALUES (${hashToken(token)}, ${memberId})`)
+  return { token, member: await getMe(db, memberId) }
+}
+
+/** Read on every request, so that a sign-out, a new role or a suspension holds at once. */
+export async function authenticate(db: Queries, token: string): Promise<Viewer> {
+  const viewer = await db.first<Viewer>(sql`
+    SELECT m.id, m.role, m.status, s.id AS "sessionId"
+    FROM sessions s JOIN members m ON m.id = s.member_id
+    WHERE s.token_hash = ${hashToken(token)} AND m.deleted_at IS NULL`)
+  if (!viewer) throw new ApiError('unauthorized')
+  return viewer
+}
+
+export async function endSession(db: Queries, sessionId: string): Promise<void> {
+  await db.run(sql`DELETE FROM sessions WHERE id = ${sessionId}`)
+}

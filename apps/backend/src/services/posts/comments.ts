@@ -1,0 +1,74 @@
+import type { Comment, Input, Page } from '@whiskerhood/shared'
+import sql from 'sql-template-tag'
+import type { Queries } from '../../db/database'
+import { oldestFirst, paging } from '../../db/paging'
+import { requireAuthor } from '../authorship'
+import { memberSummaryOf } from '../members/summary'
+import { createOnce } from '../safe-repeats'
+import { visibleTo, type ViewerId } from '../visibility'
+import { editText } from './editing'
+import { visiblePost } from './posts'
+
+const commentColumns = (viewer: ViewerId) => sql`
+  c.id, c.post_id AS "postId", c.text, c.hidden,
+  c.created_at AS "createdAt", c.edited_at AS "editedAt",
+  ${memberSummaryOf('c.author_id')} AS author,
+  (SELECT json_build_object('id', answered.id, 'authorName', m.display_name)
+    FROM comments answered JOIN members m ON m.id = answered.author_id
+    WHERE answered.id = c.reply_to_id AND ${visibleTo(viewer, 'answered')}) AS "replyTo"`
+
+const getComment = (db: Queries, viewerId: string, id: string) =>
+  db.one<Comment>(sql`
+    SELECT ${commentColumns(viewerId)} FROM comments c
+    WHERE c.id = ${id} AND ${visibleTo(viewerId, 'c')}`)
+
+export async function listComments(
+  db: Queries,
+  viewer: ViewerId,
+  input: Input<'listComments'>
+): Promise<Page<Comment>> {
+  const page = paging<Comment>(oldestFirst('c.created_at', 'c.id'), input)
+  const post = visiblePost(viewer, input.postId)
+  const comments = await db.all<Comment>(sql`
+    SELECT ${commentColumns(viewer)} FROM comments c
+    WHERE c.post_id = ${input.postId} AND EXISTS (${post})
+      AND ${page.after} AND ${visibleTo(viewer, 'c')}
+    ORDER BY ${page.orderBy} LIMIT ${page.size}`)
+  // Only an empty page leaves it open whether the post is there.
+  if (comments.length === 0) await db.one(post)
+  return page.toPage(comments)
+}
+
+export const createComment = (
+  db: Queries,
+  authorId: string,
+  { id, postId, text, replyToId }: Input<'createComment'>
+): Promise<Comment> =>
+  createOnce(db, {
+    table: 'comments',
+    id,
+    authorId,
+    // If the answered comment is gone, the reply still posts, as a plain comment.
+    insert: () =>
+      db.first<Comment>(sql`
+        WITH post AS (${visiblePost(authorId, postId)}), c AS (
+          INSERT INTO comments (id, post_id, author_id, text, reply_to_id)
+          SELECT ${id}, post.id, ${authorId}, ${text},
+            (SELECT id FROM comments WHERE id = ${replyToId} AND post_id = post.id)
+          FROM post ON CONFLICT (id) DO NOTHING RETURNING *
+        )
+        SELECT ${commentColumns(authorId)} FROM c`),
+    read: () => getComment(db, authorId, id),
+  })
+
+export async function editComment(db: Queries, memberId: string, input: Input<'editComment'>) {
+  await editText(db, memberId, 'comments', input)
+  return getComment(db, memberId, input.id)
+}
+
+export async function deleteComment(db: Queries, memberId: string, id: string): Promise<void> {
+  const deleted = await db.run(sql`
+    UPDATE comments c SET text = '', deleted_at = coalesce(c.deleted_at, now()) FROM posts p
+    WHERE c.id = ${id} AND p.id = c.post_id AND ${memberId} IN (c.author_id, p.author_id)`)
+  if (!deleted) await requireAuthor(db, memberId, 'comments', id)
+}

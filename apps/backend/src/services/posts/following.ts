@@ -1,0 +1,38 @@
+import type { Post } from '@whiskerhood/shared'
+import sql, { raw, type Sql } from 'sql-template-tag'
+import type { Paging } from '../../db/paging'
+import { visibleTo } from '../visibility'
+
+/** From this many follows on, a page of their posts is likely among the newest of everyone's. */
+const MANY_FOLLOWS = raw('500')
+const RECENT_POSTS = raw('5000')
+
+/**
+ * A query for the ids of one page of posts by the members whom the viewer follows. A plain join
+ * would read every post of every followee, so this takes one of two short cuts:
+ * - `recent` picks them out of everyone's newest posts, and stands if that fills the page;
+ * - `merged` finds each followee's newest post, keeps a page of the best authors, and merges theirs.
+ */
+export function followedPostIds(viewerId: string, page: Paging<Post>): Sql {
+  const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${viewerId}`
+  const newest = (condition: Sql, count: Sql) => sql`(
+    SELECT p.id, p.created_at, p.author_id FROM posts p
+    WHERE ${condition} AND ${page.after} AND ${visibleTo(viewerId, 'p')}
+    ORDER BY ${page.orderBy} LIMIT ${count})`
+
+  return sql`
+    WITH recent AS (
+      SELECT p.id FROM ${newest(sql`EXISTS (${followees} OFFSET ${MANY_FOLLOWS})`, RECENT_POSTS)} p
+      WHERE (p.author_id IN (${followees})) IS TRUE -- Hashed once, where a join would probe per post.
+      LIMIT ${page.size}
+    ), authors AS (
+      SELECT p.author_id
+      FROM (${followees}) f, LATERAL ${newest(sql`p.author_id = f.followee_id`, raw('1'))} p
+      ORDER BY ${page.orderBy} LIMIT ${page.size}
+    ), merged AS (
+      SELECT p.id FROM authors a, LATERAL ${newest(sql`p.author_id = a.author_id`, page.size)} p
+      ORDER BY ${page.orderBy} LIMIT ${page.size}
+    )
+    SELECT id FROM recent
+    UNION ALL SELECT id FROM merged WHERE (SELECT count(*) FROM recent) < ${page.size}`
+}

@@ -1,0 +1,56 @@
+import type { Input, Post } from '@whiskerhood/shared'
+import sql, { type Sql } from 'sql-template-tag'
+import type { Database, Queries } from '../../db/database'
+import { requireAuthor } from '../authorship'
+import { setPhotos } from '../photos/attachments'
+import { createOnce } from '../safe-repeats'
+import { visibleTo, type ViewerId } from '../visibility'
+import { postColumns } from './columns'
+import { editText } from './editing'
+
+/** A query for the post's ids that finds no row unless the viewer may see it. */
+export const visiblePost = (viewer: ViewerId, id: string): Sql =>
+  sql`SELECT p.id, p.author_id FROM posts p WHERE p.id = ${id} AND ${visibleTo(viewer, 'p')}`
+
+export const getPost = (db: Queries, viewer: ViewerId, id: string) =>
+  db.one<Post>(sql`
+    SELECT ${postColumns(viewer)} FROM posts p WHERE p.id = ${id} AND ${visibleTo(viewer, 'p')}`)
+
+export const createPost = (
+  db: Database,
+  authorId: string,
+  { id, text, photos }: Input<'createPost'>
+): Promise<Post> =>
+  createOnce(db, {
+    table: 'posts',
+    id,
+    authorId,
+    insert: () =>
+      db.transaction(async tx => {
+        const inserted = await tx.run(sql`
+          INSERT INTO posts (id, author_id, text) VALUES (${id}, ${authorId}, ${text})
+          ON CONFLICT (id) DO NOTHING`)
+        if (!inserted) return undefined
+        if (photos.length > 0) await setPhotos(tx, { table: 'posts', id, authorId }, photos)
+        return getPost(tx, authorId, id)
+      }),
+    read: () => getPost(db, authorId, id),
+  })
+
+export async function editPost(db: Queries, memberId: string, input: Input<'editPost'>) {
+  await editText(db, memberId, 'posts', input)
+  return getPost(db, memberId, input.id)
+}
+
+export async function deletePost(db: Database, memberId: string, id: string): Promise<void> {
+  await requireAuthor(db, memberId, 'posts', id)
+  await db.transaction(async tx => {
+    await tx.run(sql`
+      UPDATE posts SET text = '', like_count = 0, comment_count = 0, deleted_at = now()
+      WHERE id = ${id} AND deleted_at IS NULL`)
+    await tx.run(sql`
+      UPDATE comments SET text = '', deleted_at = now()
+      WHERE post_id = ${id} AND deleted_at IS NULL`)
+    await tx.run(sql`DELETE FROM likes WHERE post_id = ${id}`)
+  })
+}

@@ -1,0 +1,69 @@
+import { ApiError } from '@whiskerhood/shared'
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
+import type { Database } from '../db/database'
+import type { Settings } from '../settings'
+import { keyedHash } from './keyed-hash'
+
+const MINUTE = 60
+const HOUR = 60 * MINUTE
+
+/** Guards against floods. Each server counts for itself, so they cost no query. */
+const floodLimits = {
+  reads: { points: 3000, duration: MINUTE },
+  writes: { points: 600, duration: MINUTE },
+  uploads: { points: 300, duration: 10 * MINUTE },
+}
+
+/** Guards against abuse. They are counted in PostgreSQL, across servers and restarts. */
+const abuseLimits = {
+  codesForAddress: { points: 6, duration: HOUR },
+  codesFromClient: { points: 100, duration: HOUR },
+  signInTriesFromClient: { points: 300, duration: HOUR },
+}
+
+type AbuseLimit = keyof typeof abuseLimits
+type Limit = keyof typeof floodLimits | AbuseLimit
+
+export interface RateLimits {
+  /** Counts one use by `key`, and rejects with `rate_limited` past the limit. */
+  spend(limit: Limit, key: string): Promise<void>
+  /** Gives back a use that turned out to be harmless. */
+  refund(limit: AbuseLimit, key: string): Promise<void>
+}
+
+const isAbuseLimit = (limit: Limit): limit is AbuseLimit => limit in abuseLimits
+
+export function createRateLimits(db: Database, settings: Settings): RateLimits {
+  const limiters: Partial<Record<Limit, RateLimiterMemory | RateLimiterPostgres>> = {}
+
+  const limiterOf = (limit: Limit) =>
+    (limiters[limit] ??= isAbuseLimit(limit)
+      ? new RateLimiterPostgres({
+          ...abuseLimits[limit],
+          keyPrefix: limit,
+          storeClient: db.pool,
+          storeType: 'pool',
+          tableName: 'rate_limits',
+          tableCreated: true,
+        })
+      : new RateLimiterMemory(floodLimits[limit]))
+
+  /** Keys are e-mail and network addresses, which the table has no need to know. */
+  const storedKey = (limit: Limit, key: string) =>
+    isAbuseLimit(limit) ? keyedHash(settings, limit, key).toString('base64url') : key
+
+  return {
+    async spend(limit, key) {
+      try {
+        await limiterOf(limit).consume(storedKey(limit, key))
+      } catch (cause) {
+        if (!(cause instanceof RateLimiterRes)) throw new ApiError('unavailable', { cause })
+        const retryAfterSeconds = Math.max(1, Math.ceil(cause.msBeforeNext / 1000))
+        throw new ApiError('rate_limited', { retryAfterSeconds })
+      }
+    },
+    async refund(limit, key) {
+      await limiterOf(limit).reward(storedKey(limit, key))
+    },
+  }
+}

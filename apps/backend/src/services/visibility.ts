@@ -1,0 +1,44 @@
+import sql, { raw, type Sql } from 'sql-template-tag'
+
+/** Whose eyes a query reads with: a member's id, a column that holds one, or nothing for a guest. */
+export type ViewerId = string | Sql | undefined
+
+/** The sub-select makes PostgreSQL call the function once a statement, not once a row. */
+const unseenBy = (viewer: ViewerId) => sql`(SELECT unseen_by(${viewer}))::uuid[]`
+
+/** Whether the viewer may see the member in `column`: no block either way, and not deleted. */
+export const memberVisibleTo = (viewer: ViewerId, column: string): Sql =>
+  sql`${raw(column)} <> ALL (${unseenBy(viewer)})`
+
+/**
+ * The one condition for what a viewer may read. `alias` names a table with `deleted_at`, `hidden`
+ * and an author. A hidden row stays visible to its author alone.
+ */
+export function visibleTo(viewer: ViewerId, alias: string, authorColumn = 'author_id'): Sql {
+  const row = raw(alias)
+  const author = `${alias}.${authorColumn}`
+  return sql`(${row}.deleted_at IS NULL
+    AND (NOT ${row}.hidden OR ${raw(author)} = ${viewer})
+    AND ${memberVisibleTo(viewer, author)})`
+}
+
+interface Counter {
+  /** The column that stores the count for everyone. */
+  total: string
+  /** `FROM … WHERE …` for the rows that it counts. */
+  rows: string
+  /** The column of those rows that names their member. */
+  member: string
+}
+
+/** A stored count, less the rows of members whom the viewer does not see. */
+export function countVisibleTo(viewer: ViewerId, counter: Counter): Sql {
+  const [total, rows, member] = [counter.total, counter.rows, counter.member].map(raw)
+  const unseen = unseenBy(viewer)
+  // Walks whichever is shorter: the counted rows, or the unseen members.
+  return sql`${total} - CASE
+    WHEN ${total} = 0 THEN 0
+    WHEN ${total} < cardinality(${unseen})
+      THEN (SELECT count(*) FILTER (WHERE ${member} IN (SELECT unnest(${unseen}))) ${rows})
+    ELSE (SELECT count(*) ${rows} AND ${member} = ANY (${unseen})) END`
+}
