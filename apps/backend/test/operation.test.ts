@@ -1,0 +1,72 @@
+import { endpoints } from '@whiskerhood/shared'
+import { expect, it } from 'vitest'
+import { commands } from '../src/cli/commands'
+import { readSettings } from '../src/settings'
+import { startTestServer } from './support/server'
+
+const fingerprint = Array(32).fill('FB').join(':')
+const server = await startTestServer({
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERT_FINGERPRINTS: fingerprint.toLowerCase(),
+})
+const read = async (path: string) => (await fetch(server.url + path)).json()
+
+it('names every missing or wrong setting in one message', () => {
+  const given = { PUBLIC_URL: 'example.com', SECRET_KEY: 'short', PORT: 'eighty', MAIL_FROM: ' ' }
+  expect(() => readSettings(given)).toThrow(
+    [
+      'Whiskerhood cannot start:',
+      '  DATABASE_URL is missing',
+      '  PORT must be a port number',
+      '  PUBLIC_URL must start with https:// or http://',
+      '  SMTP_URL is missing',
+      '  MAIL_FROM is missing',
+      '  CONTACT_EMAIL is missing',
+      '  MEDIA_DIR is missing',
+      '  SECRET_KEY must have 32 characters or more',
+    ].join('\n')
+  )
+})
+
+it('answers /health with security headers and a request id that the log repeats', async () => {
+  const { status, headers } = await fetch(`${server.url}/health?home=51.45`)
+  expect(status).toBe(200)
+  expect(headers.get('x-content-type-options')).toBe('nosniff')
+  await expect
+    .poll(() => server.logLines.find(line => line.includes(headers.get('x-request-id'))))
+    .toContain('"route":"/health","status":200')
+  expect(server.logLines.join()).not.toContain('home=')
+})
+
+it('describes every endpoint in OpenAPI', async () => {
+  const { paths } = await read('/api/v1/openapi.json')
+  const operations = Object.values(paths).flatMap(Object.values)
+  expect(operations.map(each => each.operationId).sort()).toEqual(Object.keys(endpoints).sort())
+  expect(paths['/posts/{postId}/comments'].post).toMatchObject({
+    parameters: [{ in: 'path', name: 'postId' }],
+    requestBody: { content: { 'application/json': { schema: { required: ['id', 'text'] } } } },
+  })
+})
+
+it('publishes the association files, and accepts passkeys from the apps that they name', async () => {
+  expect(await read('/.well-known/apple-app-site-association')).toMatchObject({
+    webcredentials: { apps: ['ABCDE12345.app.whiskerhood'] },
+  })
+  expect(await read('/.well-known/assetlinks.json')).toMatchObject([
+    { target: { package_name: 'app.whiskerhood', sha256_cert_fingerprints: [fingerprint] } },
+  ])
+  expect(server.parts.settings.passkeyOrigins).toEqual([
+    server.url,
+    `android:apk-key-hash:${'-_v7'.repeat(10)}-_s`,
+  ])
+})
+
+it('makes a moderator of a member who is already signed in', async () => {
+  const { api, email } = await server.member()
+  const grant = commands.get('grant-moderator')
+  await grant.run(server.parts, email.toUpperCase())
+  expect((await api.getMe()).role).toBe('moderator')
+  await expect(grant.run(server.parts, 'nobody@example.com')).rejects.toThrow(
+    'Nobody has signed up'
+  )
+})

@@ -1,0 +1,16 @@
+import type { Stack } from '../stack'
+import { addPosts } from './posts'
+import { openTown } from './town'
+
+/** In order: a scene may use what an earlier one made. */
+const scenes = [addPosts]
+
+/** Fills an empty database. One that has any member, demo or real, is left alone. */
+export async function addDemoTown(stack: Stack, photosDir?: string): Promise<void> {
+  const { rowCount } = await stack.parts.db.pool.query('SELECT FROM members LIMIT 1')
+  if (rowCount) return
+
+  const town = await openTown(stack, photosDir)
+  for (const addScene of scenes) await addScene(town)
+  stack.inbox.mails.length = 0
+}
