@@ -1,6 +1,9 @@
 import type { Translated } from './languages'
 
-/** The breeds that the detector knows. Most cats have no pedigree, so `domestic` is one too. */
+/**
+ * The breeds that the detector knows, in the order of its model's output. Most cats have no
+ * pedigree, so `domestic` is one of them.
+ */
 export const breeds = [
   'abyssinian',
   'bengal',
