@@ -30,7 +30,10 @@ const zones = [
   { target: 'apps/backend', from: 'apps/mobile' },
   { target: 'apps/mobile', from: 'apps/backend' },
   { target: ['apps/mobile/src', 'dev'], from: 'apps/mobile/native' },
-  { target: 'apps/mobile/src/screens', from: 'apps/mobile/src/hooks/use-runtime.ts' },
+  {
+    target: ['apps/mobile/src/screens', 'apps/mobile/src/components'],
+    from: ['apps/mobile/src/lib/api.ts', 'apps/mobile/src/lib/http.ts'],
+  },
   ...layered('apps/mobile/src', [
     ['navigation', 'providers'],
     ['screens'],
@@ -72,6 +75,10 @@ export default defineConfig(
         },
       ],
       '@typescript-eslint/no-confusing-void-expression': 'off',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -104,6 +111,7 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
+    ignores: tests,
     extends: [reactHooks.configs.flat.recommended],
     rules: {
       '@typescript-eslint/no-restricted-imports': [

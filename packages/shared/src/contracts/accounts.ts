@@ -12,6 +12,7 @@ import { memberSummarySchema } from './members'
 
 export const CODE_LIFETIME_MINUTES = 10
 export const CODE_RESEND_SECONDS = 30
+export const MAX_NAME_LENGTH = 30
 
 export const meSchema = memberSummarySchema
   .extend({
@@ -32,7 +33,7 @@ export const sessionSchema = z
 export type Session = z.infer<typeof sessionSchema>
 
 export const profileInput = z.object({
-  displayName: lineField({ min: 2, max: 30 }),
+  displayName: lineField({ min: 2, max: MAX_NAME_LENGTH }),
   city: optionalText(lineField({ max: 80 })),
 })
 

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme'
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme'
 
 /** The longest emoji takes 35 bytes. Only piles of combining marks average more. */
 const MAX_BYTES_PER_CHARACTER = 36
@@ -32,4 +32,10 @@ export function fitsLength(text: string, maxCharacters: number): boolean {
     (countBytes(text) <= maxCharacters * MAX_BYTES_PER_CHARACTER &&
       countCharacters(text) <= maxCharacters)
   )
+}
+
+/** The first character of each of a name's first two words. */
+export function initialsOf(name: string): string {
+  const words = name.split(' ', 2)
+  return words.map(word => [...splitGraphemes(word)][0]?.toUpperCase()).join('')
 }

@@ -44,7 +44,12 @@ export const generalErrors = {
     en: 'Whiskerhood is unavailable for a moment. Try again shortly.',
     es: 'Whiskerhood no está disponible ahora. Inténtalo en un momento.',
   },
-  // The client raises these two itself, when no reply comes.
+  // The app raises the rest itself.
+  storage_full: {
+    status: 507,
+    en: 'This phone could not save that. Free some space and try again.',
+    es: 'El teléfono no ha podido guardarlo. Libera espacio e inténtalo de nuevo.',
+  },
   offline: {
     status: 503,
     en: 'No connection. Check your network and try again.',

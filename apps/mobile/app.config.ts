@@ -1,0 +1,56 @@
+import type { ExpoConfig } from 'expo/config'
+import en from './locales/en.json'
+import { version } from './package.json'
+
+const appId = process.env.APP_ID ?? 'app.whiskerhood'
+const serverUrl = process.env.EXPO_PUBLIC_API_URL
+const serverHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).hostname] : []
+
+const page = { light: '#FFF9F0', dark: '#0D1117' }
+
+export default {
+  name: 'Whiskerhood',
+  slug: 'whiskerhood',
+  scheme: 'whiskerhood',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', es: './locales/es.json' },
+  ios: {
+    bundleIdentifier: appId,
+    associatedDomains: serverHosts.map(host => `webcredentials:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: page.light,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: en.ios.NSCameraUsageDescription,
+        photosPermission: en.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: page.light,
+        dark: { backgroundColor: page.dark },
+      },
+    ],
+  ],
+} satisfies ExpoConfig

@@ -1,0 +1,30 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import * as SecureStore from 'expo-secure-store'
+import { cssInterop } from 'nativewind'
+import { Appearance, BackHandler } from 'react-native'
+import type { Device } from '../src/device/device'
+import { photoFiles } from './photo-files'
+import { PhotoViewer } from './PhotoViewer'
+
+const serverUrl = process.env.EXPO_PUBLIC_API_URL
+if (!serverUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, and build again.")
+
+export const phone: Device = {
+  serverUrl: new URL(serverUrl).origin,
+  secrets: {
+    get: SecureStore.getItemAsync,
+    set: SecureStore.setItemAsync,
+    remove: SecureStore.deleteItemAsync,
+  },
+  photoFiles,
+  setSystemTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  interceptBack(onBack) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack()
+      return true
+    })
+    return () => subscription.remove()
+  },
+  PhotoViewer,
+  SheetTextInput: cssInterop(BottomSheetTextInput, { className: 'style' }),
+}

@@ -1,0 +1,9 @@
+import { clsx } from 'clsx'
+import { View, type ViewProps } from 'react-native'
+
+export const Card = ({ className, ...props }: ViewProps) => (
+  <View
+    className={clsx('overflow-hidden rounded-card border border-hairline bg-card', className)}
+    {...props}
+  />
+)

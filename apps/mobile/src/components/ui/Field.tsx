@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { View } from 'react-native'
+import { Text } from './Text'
+
+interface Props extends PropsWithChildren {
+  label: string
+  hint?: string
+  error?: string
+  counter?: ReactNode
+}
+
+/** The frame of any form control: its label above, and its error or hint below. */
+export function Field({ label, hint, error, counter, children }: Props) {
+  const note = error ?? hint
+  return (
+    <View>
+      <Text variant="smallStrong" className="pb-1.5">
+        {label}
+      </Text>
+      {children}
+      <View className="flex-row justify-end gap-3">
+        {note ? (
+          <Text
+            role={error ? 'alert' : undefined}
+            variant="small"
+            color={error ? 'danger' : 'muted'}
+            className="flex-1 pt-1"
+          >
+            {note}
+          </Text>
+        ) : null}
+        {counter}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,31 @@
+import { createContext, use, type ComponentType } from 'react'
+import type { TextInputProps } from 'react-native'
+import type { ThemeChoice } from '../theme/tokens'
+import type { PhotoFiles } from './photo-files'
+import type { PhotoViewerProps } from './photo-viewer'
+
+/** What the app needs that only a phone has. The entry point hands it in. */
+export interface Device {
+  serverUrl: string
+  secrets: {
+    get(key: string): Promise<string | null>
+    set(key: string, value: string): Promise<void>
+    remove(key: string): Promise<void>
+  }
+  photoFiles: PhotoFiles
+  /** Makes the keyboard, pickers and other parts that the system draws follow the app's theme. */
+  setSystemTheme: (theme: ThemeChoice) => void
+  /** Takes over Android's back button until the returned function is called. */
+  interceptBack: (onBack: () => void) => () => void
+  PhotoViewer: ComponentType<PhotoViewerProps>
+  /** A text input that lifts its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>
+}
+
+export const DeviceContext = createContext<Device | null>(null)
+
+export function useDevice(): Device {
+  const device = use(DeviceContext)
+  if (!device) throw new Error('useDevice was called outside the App')
+  return device
+}

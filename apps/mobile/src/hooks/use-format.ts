@@ -1,0 +1,25 @@
+import type { Language } from '@whiskerhood/shared'
+import { getLocales } from 'expo-localization'
+import { useLanguage } from './use-language'
+
+function createFormats(language: Language) {
+  // The phone's own region decides the order of day and month, where it speaks this language.
+  const locale = getLocales().find(each => each.languageCode === language)?.languageTag ?? language
+  const instantAs = (options: Intl.DateTimeFormatOptions) => {
+    const format = new Intl.DateTimeFormat(locale, options)
+    return (instant: string) => format.format(new Date(instant))
+  }
+  const numbers = new Intl.NumberFormat(locale)
+  return {
+    date: instantAs({ day: 'numeric', month: 'short', year: 'numeric' }),
+    month: instantAs({ month: 'long', year: 'numeric' }),
+    number: (value: number) => numbers.format(value),
+  }
+}
+
+/** Making an Intl formatter is slow on a phone, so each language's are made once. */
+const made: Partial<Record<Language, ReturnType<typeof createFormats>>> = {}
+const formatsIn = (language: Language) => (made[language] ??= createFormats(language))
+
+/** Dates and numbers as the reader writes them. */
+export const useFormat = () => formatsIn(useLanguage())

@@ -1,0 +1,21 @@
+export const photos = {
+  position: 'Photo {{number}} of {{total}}',
+  camera: 'Camera',
+  gallery: 'Gallery',
+  cameraOffTitle: 'The camera is switched off',
+  cameraOffBody:
+    'To take a photo, allow Whiskerhood to use the camera in your settings. You can still choose one from the gallery.',
+  noRoom_one: 'There was room for only {{count}} more photo.',
+  noRoom_other: 'There was room for only {{count}} more photos.',
+  options: 'Options for photo {{number}}',
+  remove: 'Remove photo {{number}}',
+  retry: 'Retry photo {{number}}',
+  uploading: 'Uploading photo {{number}}',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  describe: 'Describe photo',
+  description: 'Description',
+  descriptionHint: 'Read aloud to people who cannot see the photo.',
+  altBadge: 'ALT',
+  trayHint: 'Tap a photo to describe or move it.',
+}

@@ -1,0 +1,48 @@
+export const signIn = {
+  title: 'Iniciar sesión',
+  welcome: 'Te damos la bienvenida',
+  intro: 'Tengas cuenta o no, escribe tu correo y te enviaremos un código. Sin contraseñas.',
+  sessionEnded: 'Tu sesión ha terminado. Vuelve a entrar y se enviará lo pendiente.',
+  email: 'Correo electrónico',
+  sendCode: 'Enviarme un código',
+  withPasskey: 'Entrar con llave de acceso',
+  codeTitle: 'Mira tu correo',
+  codeIntro: 'Hemos enviado un código de seis dígitos a {{email}}. Vale {{minutes}} minutos.',
+  code: 'Código',
+  continue: 'Continuar',
+  resend: 'Enviar otro código',
+  resent: 'Te hemos enviado otro código',
+  changeEmail: 'Usar otra dirección',
+  profileTitle: '¿Cómo te llamamos?',
+  profileIntro: 'Tu nombre y tu ciudad aparecen junto a lo que publicas. Tu correo es privado.',
+  displayName: 'Nombre visible',
+  city: 'Ciudad (opcional)',
+  join: 'Unirme a Whiskerhood',
+  signedIn: 'Has entrado como {{name}}',
+  guestTitle: 'Únete al vecindario',
+  guestBody: 'Inicia sesión para publicar, comentar y seguir a gente gatuna de tu zona.',
+}
+
+export const passkeys = {
+  title: 'Llaves de acceso',
+  add: 'Añadir una llave',
+  added: 'Llave de acceso añadida',
+  thisPhone: 'Este teléfono',
+  addedOn: 'Añadida el {{date}}',
+  lastUsedOn: 'Último uso: {{date}}',
+  remove: 'Quitar',
+  removeNamed: 'Quitar {{name}}',
+  removeTitle: '¿Quitar esta llave?',
+  removeBody: 'Podrás seguir entrando con un código enviado a tu correo.',
+  removed: 'Llave de acceso quitada',
+  emptyTitle: 'Entra sin código',
+  emptyBody: 'Con una llave de acceso entras con tu cara, tu huella o el bloqueo de pantalla.',
+}
+
+export const profile = {
+  title: 'Perfil',
+  memberSince: 'Miembro desde {{date}}',
+  posts: 'Publicaciones',
+  emptyTitle: 'Saluda al vecindario',
+  emptyBody: 'Aquí se irán reuniendo tus publicaciones.',
+}

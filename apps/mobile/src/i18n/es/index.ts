@@ -1,0 +1,5 @@
+export * from './accounts'
+export * from './common'
+export * from './photos'
+export * from './posts'
+export * from './settings'

@@ -1,0 +1,21 @@
+export const photos = {
+  position: 'Foto {{number}} de {{total}}',
+  camera: 'Cámara',
+  gallery: 'Galería',
+  cameraOffTitle: 'La cámara está desactivada',
+  cameraOffBody:
+    'Para hacer una foto, permite en los ajustes que Whiskerhood use la cámara. También puedes elegir una de la galería.',
+  noRoom_one: 'Solo cabía {{count}} foto más.',
+  noRoom_other: 'Solo cabían {{count}} fotos más.',
+  options: 'Opciones de la foto {{number}}',
+  remove: 'Quitar la foto {{number}}',
+  retry: 'Reintentar la foto {{number}}',
+  uploading: 'Subiendo la foto {{number}}',
+  moveEarlier: 'Mover antes',
+  moveLater: 'Mover después',
+  describe: 'Describir la foto',
+  description: 'Descripción',
+  descriptionHint: 'Se lee en voz alta a quien no puede ver la foto.',
+  altBadge: 'ALT',
+  trayHint: 'Toca una foto para describirla o moverla.',
+}

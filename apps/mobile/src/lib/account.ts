@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createClient, type Session } from '@whiskerhood/shared'
+import { Image } from 'expo-image'
+import type { Device } from '../device/device'
+import { describeError, i18n } from '../i18n'
+import { showError, showToast } from '../store/overlays'
+import { onResume } from './connection'
+import { openDrafts } from './drafts'
+import { createTransport } from './http'
+import { openOutbox } from './outbox/outbox'
+import { openLocalPhotos } from './photos/local-photos'
+import { openSavedQueries } from './queries/saved-queries'
+import { openStorage } from './storage'
+import { createWrites, type Payloads } from './writes'
+
+const GUEST = 'guest'
+
+/** What a guest began, and carries with them when they sign in. */
+const GUEST_SHELVES = ['photos', 'drafts']
+
+export type Account = Awaited<ReturnType<typeof openAccount>>
+
+/** Everything that belongs to one member, or to the guest, and must never reach the next. */
+export async function openAccount(
+  { serverUrl, photoFiles }: Device,
+  session: Session | null,
+  onTokenRefused: () => void
+) {
+  const lifetime = new AbortController()
+  const { signal } = lifetime
+
+  const authHeaders: Record<string, string> = session
+    ? { authorization: `Bearer ${session.token}` }
+    : {}
+  const transport = createTransport({ serverUrl, authHeaders, signal, onTokenRefused })
+  const api = createClient(transport)
+
+  const storage = openStorage({
+    store: AsyncStorage,
+    owner: session?.member.id ?? GUEST,
+    signal,
+    onDamaged: () => showToast(i18n.t('trouble.damaged')),
+  })
+  if (session)
+    for (const name of GUEST_SHELVES) await storage.takeOver(GUEST, name).catch(showError)
+
+  const [drafts, photos, savedQueries] = await Promise.all([
+    openDrafts(storage.shelf('drafts')),
+    openLocalPhotos({ shelf: storage.shelf('photos'), files: photoFiles, api }),
+    openSavedQueries(storage.shelf('queries'), signal),
+  ])
+  const outbox = await openOutbox<Payloads>({
+    shelf: storage.shelf('outbox'),
+    writes: createWrites({ api, photos }),
+    signal,
+    onWishRefused: error => showToast(i18n.t('outbox.notSent', { reason: describeError(error) })),
+  })
+
+  return {
+    authHeaders,
+    transport,
+    drafts,
+    photos,
+    outbox,
+
+    /** Called once this is the current account. */
+    start() {
+      savedQueries.start()
+      outbox.sendNow()
+      onResume(signal, outbox.sendNow)
+    },
+
+    /** Stops all of its work. What it saved stays for its next sign-in. */
+    close: () => lifetime.abort(),
+
+    /** Closes it, and removes every trace of it from the phone. */
+    async erase() {
+      lifetime.abort()
+      photos.removeAllFiles()
+      await Promise.all([storage.wipe(), Image.clearDiskCache(), Image.clearMemoryCache()])
+    },
+  }
+}

@@ -1,0 +1,116 @@
+import {
+  ApiError,
+  hasErrorCode,
+  type Client,
+  type Photo,
+  type PhotoReference,
+  type PhotoVisibility,
+} from '@whiskerhood/shared'
+import { createStore } from 'zustand'
+import type { PhotoFiles } from '../../device/photo-files'
+import type { Shelf } from '../storage'
+
+/** A photo on the phone, in a draft or a queued write. Its `id` is its file's name. */
+export interface LocalPhoto extends Pick<Photo, 'id' | 'width' | 'height' | 'alt'> {
+  visibility: PhotoVisibility
+}
+
+/** A form can hold photos that the server already has beside new ones. */
+export type AnyPhoto = LocalPhoto | Photo
+
+export const isLocal = (photo: AnyPhoto): photo is LocalPhoto => 'visibility' in photo
+
+/** An upload in progress, from 0 to 1, or why the last one failed. */
+type UploadState = { fraction: number; error?: never } | { fraction?: never; error: unknown }
+
+interface Options {
+  /** Lists every file kept, with the server's id once it is uploaded. */
+  shelf: Shelf<{ uploadedId?: string }>
+  files: PhotoFiles
+  api: Client
+}
+
+export type LocalPhotos = Awaited<ReturnType<typeof openLocalPhotos>>
+
+/** Keeps one account's picked photos until the server has acknowledged what they belong to. */
+export async function openLocalPhotos({ shelf, files, api }: Options) {
+  const kept = new Map(Object.entries(await shelf.all()))
+  const inFlight = new Map<string, Promise<string>>()
+  const store = createStore<Record<string, UploadState | undefined>>()(() => ({}))
+
+  async function record(name: string, uploadedId?: string): Promise<void> {
+    kept.set(name, { uploadedId })
+    await shelf.set(name, { uploadedId })
+  }
+
+  async function transfer({ id: name, visibility }: LocalPhoto): Promise<string> {
+    const onProgress = (fraction: number) => store.setState({ [name]: { fraction } })
+    try {
+      const part = files.formPartOf(name)
+      if (!part) throw new ApiError('photo_unreadable')
+      const form = new FormData()
+      form.append('photo', part)
+      onProgress(0)
+      const { id } = await api.uploadPhoto({ visibility }, { form, onProgress })
+      // Failing to note it down costs only a second upload after a restart.
+      if (kept.has(name)) await record(name, id).catch(() => undefined)
+      store.setState({ [name]: undefined })
+      return id
+    } catch (error) {
+      store.setState({ [name]: { error } })
+      throw error
+    }
+  }
+
+  /** Resolves with the server's id. A photo that is uploaded, or on its way, is not sent again. */
+  function upload(photo: AnyPhoto): Promise<string> {
+    if (!isLocal(photo)) return Promise.resolve(photo.id)
+    const uploadedId = kept.get(photo.id)?.uploadedId
+    if (uploadedId) return Promise.resolve(uploadedId)
+    const sending =
+      inFlight.get(photo.id) ?? transfer(photo).finally(() => inFlight.delete(photo.id))
+    inFlight.set(photo.id, sending)
+    return sending
+  }
+
+  const uploadAll = (photos: AnyPhoto[]) =>
+    Promise.all(photos.map(async photo => ({ id: await upload(photo), alt: photo.alt })))
+
+  return {
+    store,
+    upload,
+
+    /** Moves a picked file out of the cache, which the system may clear. */
+    async keep(uri: string, name: string): Promise<void> {
+      await record(name)
+      await files.keep(uri, name)
+    },
+
+    /** Uploads what is not yet uploaded, and hands `send` the references to attach. */
+    async withUploads<Result>(
+      photos: AnyPhoto[],
+      send: (references: PhotoReference[]) => Promise<Result>
+    ): Promise<Result> {
+      try {
+        return await send(await uploadAll(photos))
+      } catch (error) {
+        if (!hasErrorCode(error, 'photo_missing')) throw error
+        // The server clears an upload that has waited a day.
+        for (const { id } of photos.filter(isLocal)) kept.set(id, {})
+        return send(await uploadAll(photos))
+      }
+    },
+
+    async release(photos: AnyPhoto[]): Promise<void> {
+      for (const { id } of photos.filter(isLocal)) {
+        kept.delete(id)
+        files.remove(id)
+        await shelf.remove(id)
+      }
+    },
+
+    removeAllFiles(): void {
+      for (const name of kept.keys()) files.remove(name)
+    },
+  }
+}

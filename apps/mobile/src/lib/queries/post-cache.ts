@@ -1,0 +1,55 @@
+import type { Client, Comment, Post } from '@whiskerhood/shared'
+import {
+  addToLists,
+  changeCached,
+  changeLists,
+  itemsOf,
+  removeFromLists,
+  type Pages,
+} from './cache'
+import { keys } from './keys'
+import { queryClient } from './query-client'
+
+/** Changes posts wherever they are cached, so that every screen agrees without a fetch. */
+export function changePosts(change: (post: Post) => Post): void {
+  changeLists<Post>(keys.posts.lists, posts => posts.map(change))
+  changeCached(keys.posts.details, change)
+}
+
+export const changePost = (id: string, change: (post: Post) => Post) =>
+  changePosts(post => (post.id === id ? change(post) : post))
+
+export const withLike = <Liked extends Pick<Post, 'liked' | 'likeCount'>>(
+  post: Liked,
+  liked: boolean
+): Liked =>
+  post.liked === liked ? post : { ...post, liked, likeCount: post.likeCount + (liked ? 1 : -1) }
+
+export function addPost(post: Post): void {
+  addToLists(keys.posts.feed('all'), post, 'first')
+  addToLists(keys.posts.by(post.author.id), post, 'first')
+}
+
+export const findListedPost = (id: string) =>
+  queryClient
+    .getQueriesData<Pages<Post>>({ queryKey: keys.posts.lists })
+    .flatMap(([, list]) => itemsOf(list))
+    .find(post => post.id === id)
+
+/** Only the server can say whether a repeated write was already counted. */
+function recountComments(api: Client, id: string): void {
+  api.getPost({ id }).then(
+    ({ commentCount }) => changePost(id, post => ({ ...post, commentCount })),
+    () => undefined
+  )
+}
+
+export function addComment(api: Client, comment: Comment): void {
+  addToLists(keys.comments.of(comment.postId), comment, 'last')
+  recountComments(api, comment.postId)
+}
+
+export function removeComment(api: Client, { id, postId }: Comment): void {
+  removeFromLists(keys.comments.of(postId), id)
+  recountComments(api, postId)
+}

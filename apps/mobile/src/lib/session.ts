@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { Me, Session } from '@whiskerhood/shared'
+import type { Device } from '../device/device'
+import { currentAccount, useSession } from '../store/session'
+import { openAccount } from './account'
+import { api } from './api'
+
+const TOKEN_KEY = 'token'
+const MEMBER_KEY = 'v1/member'
+
+async function enter(device: Device, session: Session | null, wasRefused = false): Promise<void> {
+  useSession.getState().account?.close()
+  const account = await openAccount(device, session, () => void leaveRefused(device))
+  useSession.setState({ account, member: session?.member ?? null, wasRefused })
+  account.start()
+}
+
+async function forgetSession({ secrets }: Device): Promise<void> {
+  await Promise.allSettled([AsyncStorage.removeItem(MEMBER_KEY), secrets.remove(TOKEN_KEY)])
+}
+
+/** The account's unsent work stays on the phone for its next sign-in. */
+async function leaveRefused(device: Device): Promise<void> {
+  currentAccount().close()
+  await forgetSession(device)
+  await enter(device, null, true)
+}
+
+async function readSession(device: Device): Promise<Session | null> {
+  const [member, token] = await Promise.all([
+    AsyncStorage.getItem(MEMBER_KEY),
+    device.secrets.get(TOKEN_KEY),
+  ])
+  if (member && token) return { token, member: JSON.parse(member) as Me }
+  // The keychain outlives an uninstall, so a token alone is left over from an earlier install.
+  await forgetSession(device)
+  return null
+}
+
+export async function restoreSession(device: Device): Promise<void> {
+  await enter(device, await readSession(device).catch(() => null))
+}
+
+export async function signIn(device: Device, session: Session): Promise<void> {
+  await device.secrets.set(TOKEN_KEY, session.token)
+  await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(session.member))
+  await enter(device, session)
+}
+
+/** Works offline too: the token then stays unrevoked, but no longer exists anywhere. */
+export async function signOut(device: Device): Promise<void> {
+  api.signOut().catch(() => undefined)
+  await currentAccount().erase()
+  await forgetSession(device)
+  await enter(device, null)
+}
+
+/** Takes in the server's newest word on the signed-in member. */
+export async function rememberMember(member: Me): Promise<void> {
+  useSession.setState({ member })
+  await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member))
+}

@@ -1,0 +1,18 @@
+import type { Write, WritesOf } from '../outbox/write'
+import type { WriteContext } from './context'
+import { createMemberWrites } from './member-writes'
+import { createPostWrites } from './post-writes'
+
+const allWrites = (context: WriteContext) => ({
+  ...createMemberWrites(context),
+  ...createPostWrites(context),
+})
+
+type Writes = ReturnType<typeof allWrites>
+
+/** Kinds and payloads are saved on phones: change one only with a migration. */
+export type Payloads = {
+  [Kind in keyof Writes]: Writes[Kind] extends Write<infer Payload> ? Payload : never
+}
+
+export const createWrites: (context: WriteContext) => WritesOf<Payloads> = allWrites

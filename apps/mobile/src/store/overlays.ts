@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { create } from 'zustand'
+import { describeError } from '../i18n'
+import type { AnyPhoto } from '../lib/photos/local-photos'
+
+export interface MenuItem {
+  label: string
+  icon: LucideIcon
+  isDestructive?: boolean
+  onPress: () => unknown
+}
+
+export interface Question {
+  title: string
+  body: string
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+}
+
+interface Overlays {
+  menu?: { key: number; items: MenuItem[] }
+  dialog?: Question & { answer: (isConfirmed: boolean) => void }
+  toast?: { key: number; text: string }
+  viewer?: { photos: AnyPhoto[]; firstIndex: number }
+}
+
+/** What lies over the screens. One host draws each, so a list's rows need none of their own. */
+export const useOverlays = create<Overlays>(() => ({}))
+
+export const dismiss = (overlay: keyof Overlays) => useOverlays.setState({ [overlay]: undefined })
+
+let nextKey = 0
+
+/** Opens a bottom sheet of actions. A `false` entry is left out. */
+export const showMenu = (items: (MenuItem | false)[]) =>
+  useOverlays.setState({ menu: { key: nextKey++, items: items.filter(item => item !== false) } })
+
+export const confirm = (question: Question) =>
+  new Promise<boolean>(resolve => {
+    useOverlays.getState().dialog?.answer(false)
+    const answer = (isConfirmed: boolean) => {
+      dismiss('dialog')
+      resolve(isConfirmed)
+    }
+    useOverlays.setState({ dialog: { ...question, answer } })
+  })
+
+export const showToast = (text: string) => useOverlays.setState({ toast: { key: nextKey++, text } })
+
+export const showError = (error: unknown) => showToast(describeError(error))
+
+export const viewPhotos = (photos: AnyPhoto[], firstIndex = 0) =>
+  useOverlays.setState({ viewer: { photos, firstIndex } })

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { Language } from '@whiskerhood/shared'
+import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+import type { ThemeChoice } from '../theme/tokens'
+
+interface Settings {
+  theme: ThemeChoice
+  /** Null until the person chooses one: the app then follows the phone. */
+  language: Language | null
+}
+
+/** Choices that belong to the phone, whoever is signed in. */
+export const useSettings = create<Settings>()(
+  persist((): Settings => ({ theme: 'system', language: null }), {
+    name: 'settings',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  })
+)
