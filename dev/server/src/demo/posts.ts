@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Drawing } from '../drawings'
+import type { Drawing } from '../drawings/draw-cat'
 import type { Resident } from './accounts'
 import type { Town } from './town'
 

@@ -4,7 +4,7 @@ import { setRole } from '@whiskerhood/backend/services/accounts/roles'
 import type { Photo, PhotoVisibility } from '@whiskerhood/shared'
 import pg from 'pg'
 import { signIn, uploadPhoto, type Actor } from '../actors'
-import { drawCat, type Drawing } from '../drawings'
+import { drawCat, type Drawing } from '../drawings/draw-cat'
 import type { Stack } from '../stack'
 import { demoAccounts, type Resident } from './accounts'
 
