@@ -16,5 +16,7 @@ function describeError(error: unknown): object {
   }
 }
 
-export const createLog = (settings: Settings, destination?: DestinationStream): Logger =>
-  pino({ level: settings.logLevel, serializers: { err: describeError } }, destination)
+export const createLog = (
+  settings: Pick<Settings, 'logLevel'>,
+  destination?: DestinationStream
+): Logger => pino({ level: settings.logLevel, serializers: { err: describeError } }, destination)

@@ -49,7 +49,7 @@ const byTime =
 export const newestFirst = byTime('DESC')
 export const oldestFirst = byTime('ASC')
 
-const writeCursor = (key: Key) => Buffer.from(JSON.stringify(key)).toString('base64url')
+export const writeCursor = (key: Key) => Buffer.from(JSON.stringify(key)).toString('base64url')
 
 function readCursor(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
