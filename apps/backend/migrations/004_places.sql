@@ -1,0 +1,12 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
+-- A place as x, y and z in kilometres from the centre of the Earth. In three dimensions the poles
+-- and the date line are places like any other. A table that is searched by distance has
+--   spot cube GENERATED ALWAYS AS (spot_at(lat, lng)) STORED
+-- and a GiST index on that column.
+CREATE FUNCTION spot_at(lat float8, lng float8) RETURNS cube LANGUAGE sql IMMUTABLE STRICT
+RETURN cube(ARRAY[6371 * cosd(lat) * cosd(lng), 6371 * cosd(lat) * sind(lng), 6371 * sind(lat)]);
+
+-- The straight line between two spots that are `km` apart along the ground.
+CREATE FUNCTION chord(km float8) RETURNS float8 LANGUAGE sql IMMUTABLE
+RETURN 2 * 6371 * sin(km / (2 * 6371));

@@ -1,0 +1,63 @@
+import { idField, type Area, type Page, type PageInput, type Point } from '@whiskerhood/shared'
+import sql, { raw, type Sql } from 'sql-template-tag'
+import { z } from 'zod'
+import type { Queries } from './database'
+import { paging } from './paging'
+
+/** The sub-select makes PostgreSQL work it out once a statement, not once a row. */
+const spotAt = ({ lat, lng }: Point) => sql`(SELECT spot_at(${lat}, ${lng}))`
+
+/**
+ * Whether the indexed `column` is within `km` of another spot, along the ground. The box lets the
+ * index stop early in an empty area, and the distance trims the box's corners.
+ */
+export const withinKmOf = (column: string, centre: Sql, km: Sql | number): Sql =>
+  sql`(${raw(column)} <@ cube_enlarge(${centre}, chord(${km}), 3)
+    AND ${raw(column)} <-> ${centre} <= chord(${km}))`
+
+export const withinArea = (column: string, area: Area): Sql =>
+  withinKmOf(column, spotAt(area), area.radiusKm)
+
+interface Search {
+  /** A table with `id` and `spot`. */
+  table: string
+  /** The name by which `columns` and `where` refer to its row. */
+  alias: string
+  columns: Sql
+  where: Sql
+}
+
+const chordAndId = z.tuple([z.number(), idField])
+
+/** A page of the rows in an area, nearest first. */
+export async function listNearest<Row extends { id: string }>(
+  db: Queries,
+  { table, alias, columns, where }: Search,
+  input: Area & PageInput
+): Promise<Page<Row>> {
+  type Found = Row & { chord?: number }
+  const page = paging<Found>(
+    {
+      columns: ['chord', `${alias}.id`],
+      direction: 'ASC',
+      keySchema: chordAndId,
+      keyOf: ({ chord = 0, id }) => [chord, id],
+    },
+    input
+  )
+  const row = raw(alias)
+  // The index sorts by distance alone, and rows in one grid cell tie. So the walk takes every row
+  // that ties with its last one, and only those few are then sorted by id.
+  const found = await db.all<Found>(sql`
+    SELECT ${columns}, chord FROM (
+      SELECT * FROM (
+        SELECT ${row}.*, chord
+        FROM ${raw(table)} ${row}, LATERAL (SELECT ${row}.spot <-> ${spotAt(input)} AS chord) _
+        WHERE ${withinArea(`${alias}.spot`, input)} AND ${page.after} AND ${where}
+        ORDER BY chord FETCH FIRST ${page.size} ROWS WITH TIES
+      ) ${row} ORDER BY ${page.orderBy} LIMIT ${page.size}
+    ) ${row} ORDER BY ${page.orderBy}`)
+  const result = page.toPage(found)
+  for (const item of result.items) delete item.chord
+  return result
+}
