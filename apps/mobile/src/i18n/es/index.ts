@@ -1,5 +1,4 @@
 export * from './accounts'
-export * from './cats'
 export * from './common'
 export * from './photos'
 export * from './posts'
