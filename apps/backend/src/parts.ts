@@ -3,6 +3,7 @@ import { openDatabase, type Database } from './db/database'
 import { migrate } from './db/migrate'
 import type { Mailer } from './mail/mailer'
 import { createSmtpMailer } from './mail/smtp-mailer'
+import { createSockets, type Sockets } from './realtime/sockets'
 import { createRateLimits, type RateLimits } from './services/rate-limits'
 import type { Settings } from './settings'
 
@@ -13,6 +14,7 @@ export interface Parts {
   db: Database
   mailer: Mailer
   limits: RateLimits
+  sockets: Sockets
 }
 
 /** Runs pending migrations, then connects. The caller closes `db` when it is done. */
@@ -25,5 +27,6 @@ export async function openParts(settings: Settings, log: Logger): Promise<Parts>
     db,
     mailer: createSmtpMailer(settings),
     limits: createRateLimits(db, settings),
+    sockets: createSockets(),
   }
 }

@@ -8,6 +8,7 @@ import { startJobs } from './jobs/runner'
 import { handleErrors, refuseUnknownPath } from './middleware/error-handler'
 import { logRequests } from './middleware/request-log'
 import type { Parts } from './parts'
+import { startGateway } from './realtime/gateway'
 import { createApiRouter } from './routes/api-router'
 import { createAssociationRoutes } from './routes/association-routes'
 import { createHealthRoutes } from './routes/health-routes'
@@ -49,16 +50,17 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(deadline)
 }
 
-/** Serves HTTP and runs jobs. An entry point can hand in an `app` with middleware of its own. */
+/** Serves HTTP and sockets, and runs jobs. An entry point can hand in an `app` of its own. */
 export async function startServer(parts: Parts, app = express()): Promise<RunningServer> {
   const server = createServer(mountRoutes(app, parts))
+  const gateway = await startGateway(parts, server)
   await once(server.listen(parts.settings.port, parts.settings.host), 'listening')
   const jobs = await startJobs(parts)
 
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([drain(server), jobs.stop()])
+      await Promise.all([drain(server), gateway.stop(), jobs.stop()])
       await parts.db.close()
     },
   }

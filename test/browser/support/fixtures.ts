@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test'
 import type { Actor } from '@whiskerhood/dev-server/actors'
 import { startSandbox, type Sandbox } from '@whiskerhood/dev-server/sandbox'
+import { relaySockets } from './network'
 import { servePreview } from './preview-site'
 
 interface PhoneOptions extends BrowserContextOptions {
@@ -62,6 +63,7 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
           faults.push(message.text())
       })
+      await relaySockets(page)
       await page.goto(at)
       return page
     })

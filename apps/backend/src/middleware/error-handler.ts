@@ -7,7 +7,7 @@ import { requestIdOf } from './request-log'
 /** How Express and its body parser refuse a request. */
 const expressRefusal = z.object({ status: z.int().min(400).max(499) })
 
-function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error
   switch (expressRefusal.safeParse(error).data?.status) {
     case undefined:

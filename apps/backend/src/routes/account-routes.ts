@@ -16,7 +16,7 @@ export const createAccountRoutes = (parts: Parts): Handlers<typeof accountEndpoi
       client: clientOf(request),
     }),
   verifyCode: ({ input, request }) => signInWithCode(parts, input, clientOf(request)),
-  signOut: ({ viewer }) => endSession(parts.db, viewer.sessionId),
+  signOut: ({ viewer }) => endSession(parts, viewer.sessionId),
   getMe: ({ viewer }) => getMe(parts.db, viewer.id),
   updateMe: ({ viewer, input }) => updateMe(parts.db, viewer.id, input),
 })

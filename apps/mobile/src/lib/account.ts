@@ -10,6 +10,7 @@ import { createTransport } from './http'
 import { openOutbox } from './outbox/outbox'
 import { openLocalPhotos } from './photos/local-photos'
 import { openSavedQueries } from './queries/saved-queries'
+import { openSocket } from './socket'
 import { openStorage } from './storage'
 import { createWrites, type Payloads } from './writes'
 
@@ -34,6 +35,7 @@ export async function openAccount(
     : {}
   const transport = createTransport({ serverUrl, authHeaders, signal, onTokenRefused })
   const api = createClient(transport)
+  const socket = openSocket({ serverUrl, token: session?.token, signal, onTokenRefused })
 
   const storage = openStorage({
     store: AsyncStorage,
@@ -59,6 +61,7 @@ export async function openAccount(
   return {
     authHeaders,
     transport,
+    socket,
     drafts,
     photos,
     outbox,
@@ -68,6 +71,8 @@ export async function openAccount(
       savedQueries.start()
       outbox.sendNow()
       onResume(signal, outbox.sendNow)
+      socket.on('connect', outbox.sendNow)
+      socket.start()
     },
 
     /** Stops all of its work. What it saved stays for its next sign-in. */

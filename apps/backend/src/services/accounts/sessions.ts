@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto'
 import { ApiError, type Me, type Session } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
+import type { Parts } from '../../parts'
 import { getMe } from './me'
 
 export interface Viewer extends Pick<Me, 'id' | 'role' | 'status'> {
@@ -27,6 +28,7 @@ export async function authenticate(db: Queries, token: string): Promise<Viewer> 
   return viewer
 }
 
-export async function endSession(db: Queries, sessionId: string): Promise<void> {
+export async function endSession({ db, sockets }: Parts, sessionId: string): Promise<void> {
   await db.run(sql`DELETE FROM sessions WHERE id = ${sessionId}`)
+  sockets.closeSession(sessionId)
 }

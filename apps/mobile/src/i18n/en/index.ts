@@ -1,5 +1,6 @@
 export * from './accounts'
 export * from './common'
+export * from './messages'
 export * from './photos'
 export * from './posts'
 export * from './settings'

@@ -49,3 +49,6 @@ jest.mock('expo-secure-store', () => {
 })
 jest.mock('expo-crypto', () => require('node:crypto'))
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }))
+
+// No server runs under Jest, so the socket stays unconnected.
+require('socket.io-client').Socket.prototype.connect = jest.fn()
