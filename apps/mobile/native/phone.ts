@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store'
 import { cssInterop } from 'nativewind'
 import { Appearance, BackHandler } from 'react-native'
 import type { Device } from '../src/device/device'
+import { DatePicker } from './DatePicker'
 import { photoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
 
@@ -25,6 +26,7 @@ export const phone: Device = {
     })
     return () => subscription.remove()
   },
+  DatePicker,
   PhotoViewer,
   SheetTextInput: cssInterop(BottomSheetTextInput, { className: 'style' }),
 }

@@ -1,6 +1,7 @@
 import type { Device } from '@whiskerhood/mobile/src/device/device'
 import { TextInput } from 'react-native'
 import { serverUrl } from './addresses'
+import { DatePicker } from './DatePicker'
 import { openPhotoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
 
@@ -21,6 +22,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     window.addEventListener('keyup', listener)
     return () => window.removeEventListener('keyup', listener)
   },
+  DatePicker,
   PhotoViewer,
   SheetTextInput: TextInput,
 })

@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { ThemeChoice } from '../theme/tokens'
+import type { DatePickerProps } from './date-picker'
 import type { PhotoFiles } from './photo-files'
 import type { PhotoViewerProps } from './photo-viewer'
 
@@ -17,6 +18,7 @@ export interface Device {
   setSystemTheme: (theme: ThemeChoice) => void
   /** Takes over Android's back button until the returned function is called. */
   interceptBack: (onBack: () => void) => () => void
+  DatePicker: ComponentType<DatePickerProps>
   PhotoViewer: ComponentType<PhotoViewerProps>
   /** A text input that lifts its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>

@@ -1,4 +1,4 @@
-import type { Language } from '@whiskerhood/shared'
+import type { ClockTime, Language } from '@whiskerhood/shared'
 import { getLocales } from 'expo-localization'
 import { useLanguage } from './use-language'
 
@@ -9,8 +9,15 @@ function createFormats(language: Language) {
     const format = new Intl.DateTimeFormat(locale, options)
     return (instant: string) => format.format(new Date(instant))
   }
+  // A `Day` parses as midnight in UTC, so only there does it keep its date.
+  const dayAs = (options: Intl.DateTimeFormatOptions) => instantAs({ ...options, timeZone: 'UTC' })
+  const utcClock = dayAs({ hour: 'numeric', minute: '2-digit' })
   const numbers = new Intl.NumberFormat(locale)
   return {
+    locale,
+    clockTime: (time: ClockTime) => utcClock(`2000-01-01T${time}:00Z`),
+    day: dayAs({ day: 'numeric', month: 'short', year: 'numeric' }),
+    dayAndMonth: dayAs({ day: 'numeric', month: 'short' }),
     date: instantAs({ day: 'numeric', month: 'short', year: 'numeric' }),
     month: instantAs({ month: 'long', year: 'numeric' }),
     number: (value: number) => numbers.format(value),

@@ -39,3 +39,7 @@ export function initialsOf(name: string): string {
   const words = name.split(' ', 2)
   return words.map(word => [...splitGraphemes(word)][0]?.toUpperCase()).join('')
 }
+
+/** Text for comparing, without its case, accents or extra spaces. */
+export const foldText = (text: string) =>
+  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim()

@@ -40,6 +40,8 @@ export const time = {
   days: '{{value}} d',
 }
 
+export const pickers = { date: 'Choose a date', time: 'Choose a time', clear: 'Clear {{label}}' }
+
 export const outbox = {
   title: 'Unsent items',
   waiting: 'Waiting',

@@ -1,4 +1,5 @@
 export * from './accounts'
+export * from './cats'
 export * from './common'
 export * from './messages'
 export * from './photos'

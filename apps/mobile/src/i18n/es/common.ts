@@ -40,6 +40,12 @@ export const time = {
   days: '{{value}} d',
 }
 
+export const pickers = {
+  date: 'Elige una fecha',
+  time: 'Elige una hora',
+  clear: 'Borrar {{label}}',
+}
+
 export const outbox = {
   title: 'Envíos pendientes',
   waiting: 'En espera',

@@ -1,0 +1,1 @@
+export const age = { years: 'years', months: 'months' }

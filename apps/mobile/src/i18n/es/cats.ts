@@ -1,0 +1,1 @@
+export const age = { years: 'años', months: 'meses' }
