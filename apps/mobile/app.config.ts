@@ -42,6 +42,7 @@ export default {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FF715B' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

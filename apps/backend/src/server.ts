@@ -7,6 +7,7 @@ import helmet from 'helmet'
 import { startJobs } from './jobs/runner'
 import { handleErrors, refuseUnknownPath } from './middleware/error-handler'
 import { logRequests } from './middleware/request-log'
+import { createPageRouter } from './pages/page-router'
 import type { Parts } from './parts'
 import { startGateway } from './realtime/gateway'
 import { createApiRouter } from './routes/api-router'
@@ -30,11 +31,11 @@ function mountRoutes(app: Express, parts: Parts): Express {
     .disable('etag')
     .use(logRequests(parts.log))
     .use(helmet({ contentSecurityPolicy: { directives } }))
-    .use(API_PREFIX, createApiRouter(parts))
+    .use(API_PREFIX, createApiRouter(parts), refuseUnknownPath)
     .use(createMediaRoutes(parts))
     .use(createHealthRoutes(parts))
     .use(createAssociationRoutes(parts))
-    .use(refuseUnknownPath)
+    .use(createPageRouter(parts))
     .use(handleErrors(parts.log))
 }
 

@@ -6,6 +6,7 @@ import type { Device } from '../src/device/device'
 import { DatePicker } from './DatePicker'
 import { photoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
+import { push } from './push-channel'
 
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
 if (!serverUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, and build again.")
@@ -18,6 +19,7 @@ export const phone: Device = {
     remove: SecureStore.deleteItemAsync,
   },
   photoFiles,
+  push,
   setSystemTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   interceptBack(onBack) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

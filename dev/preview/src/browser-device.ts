@@ -1,9 +1,16 @@
 import type { Device } from '@whiskerhood/mobile/src/device/device'
+import type { PushChannel } from '@whiskerhood/mobile/src/device/push-channel'
 import { TextInput } from 'react-native'
 import { serverUrl } from './addresses'
 import { DatePicker } from './DatePicker'
 import { openPhotoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
+import { createInAppPush } from './push-channel'
+
+declare global {
+  /** Set by a browser test, which hands in a channel that records its calls. */
+  var whiskerhoodPush: PushChannel | undefined
+}
 
 /** Stands in, in a browser, for what only a phone has. */
 export const createBrowserDevice = async (): Promise<Device> => ({
@@ -14,6 +21,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     remove: key => Promise.resolve(localStorage.removeItem(`keychain/${key}`)),
   },
   photoFiles: await openPhotoFiles(),
+  push: globalThis.whiskerhoodPush ?? createInAppPush(),
   setSystemTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme
   },

@@ -1,4 +1,7 @@
 export * from './contracts/accounts'
+export * from './contracts/alert-kinds'
+export * from './contracts/alert-toggles'
+export * from './contracts/alerts'
 export * from './contracts/cat-fields'
 export * from './contracts/client'
 export * from './contracts/comments'

@@ -3,12 +3,15 @@ import type { Actor } from '@whiskerhood/dev-server/actors'
 import { startSandbox, type Sandbox } from '@whiskerhood/dev-server/sandbox'
 import { relaySockets } from './network'
 import { servePreview } from './preview-site'
+import { installPushRecorder } from './push-recorder'
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts with this member's token already on the phone. */
   as?: Actor
   /** A deep link's path. */
   at?: string
+  /** What the person answers when asked to allow notifications. */
+  notifications?: 'granted' | 'denied'
 }
 
 interface Fixtures {
@@ -46,7 +49,7 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
     const pages: Page[] = []
     const faults: string[] = []
 
-    await provide(async ({ as, at = '/', ...options } = {}) => {
+    await provide(async ({ as, at = '/', notifications = 'granted', ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: origin,
         storageState: {
@@ -56,6 +59,7 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
         ...options,
       })
       await context.addInitScript(url => (globalThis.whiskerhoodServerUrl = url), server.url)
+      await context.addInitScript(installPushRecorder, notifications)
       const page = await context.newPage()
       pages.push(page)
       page.on('pageerror', error => faults.push(error.stack ?? error.message))

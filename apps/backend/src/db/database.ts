@@ -1,8 +1,10 @@
+import { EventEmitter } from 'node:events'
 import { ApiError } from '@whiskerhood/shared'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Settings } from '../settings'
+import type { Announce, OnAnnounced } from './announcements'
 import { createServicePool } from './pool'
 
 /** Runs SQL, on the pool or inside a transaction. */
@@ -13,12 +15,15 @@ export interface Queries {
   one<Row>(query: Sql): Promise<Row>
   /** How many rows the statement changed or returned. */
   run(query: Sql): Promise<number>
+  /** Tells this server's listeners of a write: at once, or if and when the transaction commits. */
+  announce: Announce
 }
 
 export interface Database extends Queries {
   /** For libraries that bring their own SQL. */
   pool: pg.Pool
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>
+  onAnnounced: OnAnnounced
   close(): Promise<void>
 }
 
@@ -43,7 +48,7 @@ async function execute(client: pg.Pool | pg.PoolClient, query: Sql): Promise<pg.
   }
 }
 
-function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
+function queriesOn(client: pg.Pool | pg.PoolClient, announce: Announce): Queries {
   const all = async <Row>(query: Sql) => (await execute(client, query)).rows as Row[]
   return {
     all,
@@ -54,24 +59,30 @@ function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
       return row
     },
     run: async query => (await execute(client, query)).rowCount ?? 0,
+    announce,
   }
 }
 
 export function openDatabase(settings: Settings, log: Logger): Database {
   const pool = createServicePool(settings, log)
+  const listeners = new EventEmitter()
+  const announce: Announce = (name, news) => listeners.emit(name, news)
   return {
-    ...queriesOn(pool),
+    ...queriesOn(pool, announce),
     pool,
+    onAnnounced: (name, listener) => listeners.on(name, listener),
     async transaction(work) {
       const client = await pool.connect().catch((cause: unknown) => {
         throw new ApiError('unavailable', { cause })
       })
-      const tx = queriesOn(client)
+      const held: Parameters<Announce>[] = []
+      const tx = queriesOn(client, (name, news) => held.push([name, news]))
       let isBroken = false
       try {
         await tx.run(sql`BEGIN`)
         const result = await work(tx)
         await tx.run(sql`COMMIT`)
+        for (const [name, news] of held) announce(name, news)
         return result
       } catch (error) {
         await client.query('ROLLBACK').catch(() => (isBroken = true))

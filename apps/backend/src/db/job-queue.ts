@@ -6,6 +6,8 @@ import type { Queries } from './database'
 /** Each job's payload. It holds ids, never personal data, and a job must be safe to run twice. */
 export interface JobPayloads {
   clearExpired: undefined
+  clearOldAlerts: undefined
+  mailAlert: { id: string }
   removePhotoFiles: { id: string }
 }
 
@@ -16,6 +18,19 @@ export async function addJob<Name extends keyof JobPayloads>(
   payload: JobPayloads[Name]
 ): Promise<void> {
   await tx.run(sql`SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)})`)
+}
+
+/** Like `addJob`. The more there are, the later they run, so that a fan-out holds nothing else up. */
+export async function addJobs<Name extends keyof JobPayloads>(
+  tx: Queries,
+  name: Name,
+  payloads: JobPayloads[Name][]
+): Promise<void> {
+  const priority = Math.floor(Math.log2(payloads.length))
+  const specs = payloads.map(payload => ({ identifier: name, payload, priority }))
+  await tx.run(sql`
+    SELECT FROM graphile_worker.add_jobs(ARRAY(
+      SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)})))`)
 }
 
 export const jobLogger = (log: Logger) =>

@@ -1,6 +1,8 @@
 import type { JobPayloads } from '../db/job-queue'
 import type { Parts } from '../parts'
 import { clearExpiredCodes } from '../services/accounts/codes'
+import { clearOldAlerts } from '../services/alerts/activity'
+import { mailAlert } from '../services/alerts/mail-alert'
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
 import { clearAbandonedUploads } from '../services/photos/uploads'
@@ -10,6 +12,7 @@ type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Prom
 /** Cron patterns of the jobs that run by the clock, each on one server only. */
 export const schedule: Partial<Record<keyof JobPayloads, string>> = {
   clearExpired: '*/10 * * * *',
+  clearOldAlerts: '17 3 * * *',
 }
 
 export const createTasks = (parts: Parts): Tasks => ({
@@ -18,5 +21,7 @@ export const createTasks = (parts: Parts): Tasks => ({
     await clearExpiredChallenges(parts.db)
     await clearAbandonedUploads(parts.db)
   },
+  clearOldAlerts: () => clearOldAlerts(parts.db),
+  mailAlert: ({ id }) => mailAlert(parts, id),
   removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
 })

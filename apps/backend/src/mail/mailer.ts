@@ -3,6 +3,7 @@ export interface Mail {
   subject: string
   /** Plain text, so that nothing a member wrote can become markup. */
   text: string
+  headers?: Record<string, string>
 }
 
 export interface Mailer {

@@ -19,6 +19,14 @@ export async function readJsonBody(request: Request, response: Response): Promis
   return body
 }
 
+const parseForm = promisify<Request, Response>(express.urlencoded({ limit: MAX_JSON_BYTES }))
+
+/** The fields of a web form that has no file. */
+export async function readFormBody(request: Request, response: Response): Promise<object> {
+  await parseForm(request, response)
+  return (request.body ?? {}) as object
+}
+
 const multipart = multer({
   dest: tmpdir(),
   limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 20, fieldSize: MAX_JSON_BYTES / 4 },

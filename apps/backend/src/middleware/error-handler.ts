@@ -1,5 +1,5 @@
 import { ApiError } from '@whiskerhood/shared'
-import type { ErrorRequestHandler, RequestHandler } from 'express'
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express'
 import type { Logger } from 'pino'
 import { z } from 'zod'
 import { requestIdOf } from './request-log'
@@ -25,8 +25,11 @@ export const refuseUnknownPath: RequestHandler = () => {
   throw new ApiError('not_found', { message: 'There is nothing at this path.' })
 }
 
+const sendJson = (response: Response, error: ApiError): void =>
+  void response.type('json').json(error)
+
 export const handleErrors =
-  (log: Logger): ErrorRequestHandler =>
+  (log: Logger, send = sendJson): ErrorRequestHandler =>
   (thrown, _request, response, _next) => {
     const error = toApiError(thrown)
     if (error.status >= 500) {
@@ -37,5 +40,5 @@ export const handleErrors =
       return
     }
     if (error.retryAfterSeconds) response.set('retry-after', String(error.retryAfterSeconds))
-    response.status(error.status).set('cache-control', 'no-store').type('json').json(error)
+    send(response.status(error.status).set('cache-control', 'no-store'), error)
   }

@@ -3,6 +3,7 @@ import { ApiError } from '@whiskerhood/shared'
 import { toApiError } from '../middleware/error-handler'
 import type { Parts } from '../parts'
 import { authenticate } from '../services/accounts/sessions'
+import { deliverAlerts } from './alert-delivery'
 import { joinCluster } from './cluster'
 import { roomsOf, type SocketCaller } from './sockets'
 
@@ -17,6 +18,7 @@ async function admit({ db, limits }: Parts, token: unknown): Promise<SocketCalle
 export async function startGateway(parts: Parts, server: Server) {
   const { io } = parts.sockets
   const cluster = await joinCluster(parts)
+  deliverAlerts(parts)
 
   io.use((socket, next) => {
     admit(parts, socket.handshake.auth.token).then(

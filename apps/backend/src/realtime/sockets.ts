@@ -37,6 +37,18 @@ export function createSockets() {
       if (memberIds.length > 0) io.to(memberIds.map(memberRoom)).emit<string>(name, payload)
     },
 
+    /** Whether the member has a socket on this server. */
+    isHere: (memberId: string) => io.sockets.adapter.rooms.has(memberRoom(memberId)),
+
+    /** For an event that each server sends to its own sockets. */
+    emitHere<Name extends keyof ServerEvents>(
+      memberId: string,
+      name: Name,
+      payload: ServerEvents[Name]
+    ): void {
+      io.local.to(memberRoom(memberId)).emit<string>(name, payload)
+    },
+
     closeSession: (sessionId: string) => io.in(sessionRoom(sessionId)).disconnectSockets(true),
     closeMember: (memberId: string) => io.in(memberRoom(memberId)).disconnectSockets(true),
   }

@@ -1,6 +1,7 @@
 import type { Endpoints } from '@whiskerhood/shared'
 import type { Parts } from '../parts'
 import { createAccountRoutes } from './account-routes'
+import { createAlertRoutes } from './alert-routes'
 import { createCommentRoutes } from './comment-routes'
 import type { Handlers } from './handlers'
 import { createMemberRoutes } from './member-routes'
@@ -10,6 +11,7 @@ import { createPostRoutes } from './post-routes'
 
 export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountRoutes(parts),
+  ...createAlertRoutes(parts),
   ...createCommentRoutes(parts),
   ...createMemberRoutes(parts),
   ...createPasskeyRoutes(parts),

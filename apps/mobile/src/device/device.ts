@@ -4,6 +4,7 @@ import type { ThemeChoice } from '../theme/tokens'
 import type { DatePickerProps } from './date-picker'
 import type { PhotoFiles } from './photo-files'
 import type { PhotoViewerProps } from './photo-viewer'
+import type { PushChannel } from './push-channel'
 
 /** What the app needs that only a phone has. The entry point hands it in. */
 export interface Device {
@@ -14,6 +15,7 @@ export interface Device {
     remove(key: string): Promise<void>
   }
   photoFiles: PhotoFiles
+  push: PushChannel
   /** Makes the keyboard, pickers and other parts that the system draws follow the app's theme. */
   setSystemTheme: (theme: ThemeChoice) => void
   /** Takes over Android's back button until the returned function is called. */

@@ -4,6 +4,8 @@ import { Image } from 'expo-image'
 import type { Device } from '../device/device'
 import { describeError, i18n } from '../i18n'
 import { showError, showToast } from '../store/overlays'
+import { createNotify, followAlerts } from './alerts/live-alerts'
+import { openAlertToggles } from './alerts/toggles'
 import { onResume } from './connection'
 import { openDrafts } from './drafts'
 import { createTransport } from './http'
@@ -23,7 +25,7 @@ export type Account = Awaited<ReturnType<typeof openAccount>>
 
 /** Everything that belongs to one member, or to the guest, and must never reach the next. */
 export async function openAccount(
-  { serverUrl, photoFiles }: Device,
+  { serverUrl, photoFiles, push }: Device,
   session: Session | null,
   onTokenRefused: () => void
 ) {
@@ -46,17 +48,20 @@ export async function openAccount(
   if (session)
     for (const name of GUEST_SHELVES) await storage.takeOver(GUEST, name).catch(showError)
 
-  const [drafts, photos, savedQueries] = await Promise.all([
+  const [alertToggles, drafts, photos, savedQueries] = await Promise.all([
+    openAlertToggles(storage.shelf('alert-toggles'), api),
     openDrafts(storage.shelf('drafts')),
     openLocalPhotos({ shelf: storage.shelf('photos'), files: photoFiles, api }),
     openSavedQueries(storage.shelf('queries'), signal),
   ])
   const outbox = await openOutbox<Payloads>({
     shelf: storage.shelf('outbox'),
-    writes: createWrites({ api, photos }),
+    writes: createWrites({ alertToggles, api, photos }),
     signal,
     onWishRefused: error => showToast(i18n.t('outbox.notSent', { reason: describeError(error) })),
   })
+  alertToggles.watch(outbox.store)
+  const notify = createNotify(push, alertToggles)
 
   return {
     authHeaders,
@@ -65,6 +70,7 @@ export async function openAccount(
     drafts,
     photos,
     outbox,
+    alertToggles,
 
     /** Called once this is the current account. */
     start() {
@@ -72,6 +78,8 @@ export async function openAccount(
       outbox.sendNow()
       onResume(signal, outbox.sendNow)
       socket.on('connect', outbox.sendNow)
+      socket.on('connect', alertToggles.refresh)
+      followAlerts(socket, notify)
       socket.start()
     },
 
@@ -82,7 +90,12 @@ export async function openAccount(
     async erase() {
       lifetime.abort()
       photos.removeAllFiles()
-      await Promise.all([storage.wipe(), Image.clearDiskCache(), Image.clearMemoryCache()])
+      await Promise.all([
+        storage.wipe(),
+        push.cancelAll(),
+        Image.clearDiskCache(),
+        Image.clearMemoryCache(),
+      ])
     },
   }
 }

@@ -28,7 +28,7 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
       linking={{
         enabled: true,
-        prefixes: ['whiskerhood://', serverUrl],
+        prefixes: ['whiskerhood://', `${serverUrl}/open`, serverUrl],
         // A linked screen opens on top of the tabs, so that Back has somewhere to go.
         config: { initialRouteName: 'Tabs' },
       }}

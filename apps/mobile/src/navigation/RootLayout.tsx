@@ -8,12 +8,14 @@ import { MenuHost } from '../components/ui/MenuHost'
 import { useIsSheetOpen } from '../components/ui/Sheet'
 import { ToastHost } from '../components/ui/ToastHost'
 import { useSession } from '../store/session'
+import { useNotificationTaps } from './use-notification-taps'
 
 /** Surrounds every screen: the overlays, and what must navigate wherever the person is. */
 export function RootLayout({ children }: PropsWithChildren) {
   const navigation = useNavigation()
   const wasRefused = useSession(state => state.wasRefused)
   const isCovered = useIsSheetOpen()
+  useNotificationTaps()
 
   useEffect(() => {
     if (wasRefused) navigation.navigate('SignIn')

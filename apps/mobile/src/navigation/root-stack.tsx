@@ -2,11 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { ScreenBoundary } from '../components/ui/ScreenBoundary'
 import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
+import { ActivityScreen } from '../screens/alerts/ActivityScreen'
 import { ComposeScreen } from '../screens/posts/ComposeScreen'
 import { EditCommentScreen } from '../screens/posts/EditCommentScreen'
 import { EditPostScreen } from '../screens/posts/EditPostScreen'
 import { LikesScreen } from '../screens/posts/LikesScreen'
 import { PostScreen } from '../screens/posts/PostScreen'
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { UnsentScreen } from '../screens/settings/UnsentScreen'
 import { MembersOnly } from './MembersOnly'
@@ -31,10 +33,12 @@ export const rootStack = createNativeStackNavigator({
     Members: {
       screenLayout: ({ children }) => <MembersOnly>{children}</MembersOnly>,
       screens: {
+        Activity: { screen: ActivityScreen, linking: 'activity' },
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
         EditComment: { screen: EditCommentScreen, options: rising },
         EditPost: { screen: EditPostScreen, options: rising },
         Likes: { screen: LikesScreen, linking: 'posts/:id/likes' },
+        Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
         Passkeys: { screen: PasskeysScreen, linking: 'settings/passkeys' },
         Unsent: { screen: UnsentScreen, linking: 'unsent' },
       },

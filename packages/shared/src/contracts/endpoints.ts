@@ -1,5 +1,7 @@
 import type { z } from 'zod'
 import { accountEndpoints } from './accounts'
+import { alertToggleEndpoints } from './alert-toggles'
+import { alertEndpoints } from './alerts'
 import { commentEndpoints } from './comments'
 import { memberEndpoints } from './members'
 import { passkeyEndpoints } from './passkeys'
@@ -9,6 +11,8 @@ import { postEndpoints } from './posts'
 /** The whole HTTP API. Validation, routes, the client and the OpenAPI document all read this. */
 export const endpoints = {
   ...accountEndpoints,
+  ...alertEndpoints,
+  ...alertToggleEndpoints,
   ...commentEndpoints,
   ...memberEndpoints,
   ...passkeyEndpoints,

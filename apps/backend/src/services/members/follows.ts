@@ -1,6 +1,7 @@
 import { ApiError } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
+import { raiseAlert } from '../alerts/raise'
 import { memberVisibleTo } from '../visibility'
 
 export async function followMember(db: Queries, followerId: string, id: string): Promise<void> {
@@ -15,6 +16,7 @@ export async function followMember(db: Queries, followerId: string, id: string):
       ON CONFLICT DO NOTHING
     )
     SELECT FROM followee`)
+  await raiseAlert(db, { kind: 'follow', to: id, subjectId: followerId, actorId: followerId })
 }
 
 export async function unfollowMember(db: Queries, followerId: string, id: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Comment, Input, Page } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { oldestFirst, paging } from '../../db/paging'
+import { insertAlerts, type RaisedAlerts } from '../alerts/raise'
 import { requireAuthor } from '../authorship'
 import { memberSummaryOf } from '../members/summary'
 import { createOnce } from '../safe-repeats'
@@ -39,26 +40,41 @@ export async function listComments(
   return page.toPage(comments)
 }
 
-export const createComment = (
+/** Who hears of a new comment. A post's author who is also answered hears only of the reply. */
+const commentAudience = sql`
+  SELECT parent.author_id, 'reply' FROM c, parent
+  UNION ALL
+  SELECT post.author_id, 'comment' FROM c, post
+  WHERE post.author_id NOT IN (SELECT author_id FROM parent)`
+
+/** One statement, alerts included. If the answered comment is gone, it posts as a plain comment. */
+async function insertComment(
   db: Queries,
   authorId: string,
   { id, postId, text, replyToId }: Input<'createComment'>
-): Promise<Comment> =>
+): Promise<Comment | undefined> {
+  const inserted = await db.first<Comment & { raised: RaisedAlerts | null }>(sql`
+    WITH post AS (${visiblePost(authorId, postId)}), parent AS (
+      SELECT id, author_id FROM comments WHERE id = ${replyToId} AND post_id = ${postId}
+    ), c AS (
+      INSERT INTO comments (id, post_id, author_id, text, reply_to_id)
+      SELECT ${id}, post.id, ${authorId}, ${text}, (SELECT id FROM parent)
+      FROM post ON CONFLICT (id) DO NOTHING RETURNING *
+    ), alerted AS (${insertAlerts(commentAudience, { subjectId: id, actorId: authorId })})
+    SELECT ${commentColumns(authorId)}, (SELECT json_agg(alerted) FROM alerted) AS raised FROM c`)
+  if (!inserted) return undefined
+  const { raised, ...comment } = inserted
+  if (raised) db.announce('alertsRaised', raised)
+  return comment
+}
+
+export const createComment = (db: Queries, authorId: string, input: Input<'createComment'>) =>
   createOnce(db, {
     table: 'comments',
-    id,
+    id: input.id,
     authorId,
-    // If the answered comment is gone, the reply still posts, as a plain comment.
-    insert: () =>
-      db.first<Comment>(sql`
-        WITH post AS (${visiblePost(authorId, postId)}), c AS (
-          INSERT INTO comments (id, post_id, author_id, text, reply_to_id)
-          SELECT ${id}, post.id, ${authorId}, ${text},
-            (SELECT id FROM comments WHERE id = ${replyToId} AND post_id = post.id)
-          FROM post ON CONFLICT (id) DO NOTHING RETURNING *
-        )
-        SELECT ${commentColumns(authorId)} FROM c`),
-    read: () => getComment(db, authorId, id),
+    insert: () => insertComment(db, authorId, input),
+    read: () => getComment(db, authorId, input.id),
   })
 
 export async function editComment(db: Queries, memberId: string, input: Input<'editComment'>) {

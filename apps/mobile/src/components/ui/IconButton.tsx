@@ -2,6 +2,7 @@ import { clsx } from 'clsx'
 import type { LucideIcon } from 'lucide-react-native'
 import { Pressable } from 'react-native'
 import type { ColorRole } from '../../theme/tokens'
+import { CountBadge } from './CountBadge'
 import { Icon } from './Icon'
 
 interface Props {
@@ -9,11 +10,21 @@ interface Props {
   label: string
   onPress: () => unknown
   color?: ColorRole
+  /** How many things are waiting behind it. Say so in the label too. */
+  count?: number
   isDisabled?: boolean
   className?: string
 }
 
-export const IconButton = ({ icon, label, onPress, color, isDisabled, className }: Props) => (
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  color,
+  count = 0,
+  isDisabled,
+  className,
+}: Props) => (
   <Pressable
     role="button"
     aria-label={label}
@@ -26,5 +37,6 @@ export const IconButton = ({ icon, label, onPress, color, isDisabled, className 
     )}
   >
     <Icon of={icon} size={22} color={color} />
+    <CountBadge count={count} className="absolute right-0.5 top-1" />
   </Pressable>
 )

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
+import { ActivityButton } from '../alerts/ActivityButton'
 import { Header } from './Header'
 import { Mark } from './Mark'
 import { Text } from './Text'
@@ -22,6 +23,7 @@ export const TabScreen = ({ title, hasMark, actions, children }: Props) => (
         </Text>
       </View>
       {actions}
+      <ActivityButton />
     </Header>
     <View className="flex-1">{children}</View>
   </View>

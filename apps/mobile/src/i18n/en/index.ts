@@ -1,4 +1,5 @@
 export * from './accounts'
+export * from './alerts'
 export * from './cats'
 export * from './common'
 export * from './messages'

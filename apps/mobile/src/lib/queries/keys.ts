@@ -2,6 +2,10 @@ import type { FeedScope } from '@whiskerhood/shared'
 
 /** Every query key. Those that share a prefix hold data of one shape, and are changed together. */
 export const keys = {
+  alerts: {
+    list: ['alerts', 'list'],
+    unread: ['alerts', 'unread'],
+  },
   comments: {
     of: (postId: string) => ['comments', postId],
   },
@@ -16,4 +20,5 @@ export const keys = {
     detail: (id: string) => ['posts', 'detail', id],
     likes: (id: string) => ['posts', 'likes', id],
   },
+  pushPermission: ['push-permission'],
 }

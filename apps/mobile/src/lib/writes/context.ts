@@ -1,8 +1,10 @@
 import type { Client } from '@whiskerhood/shared'
+import type { AlertToggles } from '../alerts/toggles'
 import type { LocalPhotos } from '../photos/local-photos'
 
 /** What a write is sent with. All of it belongs to the account that queued the write. */
 export interface WriteContext {
+  alertToggles: AlertToggles
   api: Client
   photos: LocalPhotos
 }

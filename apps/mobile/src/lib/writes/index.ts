@@ -1,9 +1,11 @@
 import type { Write, WritesOf } from '../outbox/write'
+import { createAlertWrites } from './alert-writes'
 import type { WriteContext } from './context'
 import { createMemberWrites } from './member-writes'
 import { createPostWrites } from './post-writes'
 
 const allWrites = (context: WriteContext) => ({
+  ...createAlertWrites(context),
   ...createMemberWrites(context),
   ...createPostWrites(context),
 })

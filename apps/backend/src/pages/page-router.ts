@@ -1,0 +1,21 @@
+import express, { Router } from 'express'
+import { clientOf } from '../middleware/caller'
+import { handleErrors, refuseUnknownPath } from '../middleware/error-handler'
+import type { Parts } from '../parts'
+import { packageFolder } from '../paths'
+import { sendErrorPage } from './error-page'
+import { createOpenAppPage } from './open-app-page'
+import { createUnsubscribePage } from './unsubscribe-page'
+
+/** The web pages. They use no JavaScript and no cookies, and their errors are pages too. */
+export const createPageRouter = (parts: Parts): Router =>
+  Router()
+    .use('/assets', express.static(packageFolder('assets'), { maxAge: '1h' }))
+    .use(async (request, _response, next) => {
+      await parts.limits.spend(request.method === 'POST' ? 'writes' : 'reads', clientOf(request))
+      next()
+    })
+    .use(createOpenAppPage())
+    .use(createUnsubscribePage(parts))
+    .use(refuseUnknownPath)
+    .use(handleErrors(parts.log, sendErrorPage))

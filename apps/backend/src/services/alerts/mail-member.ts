@@ -1,0 +1,35 @@
+import { hasErrorCode, type AlertToggle, type Language } from '@whiskerhood/shared'
+import sql from 'sql-template-tag'
+import { alertMail, type AlertMailContent } from '../../mail/alert-mail'
+import type { Parts } from '../../parts'
+import { hasToggleOn } from './toggles'
+import { unsubscribeUrl } from './unsubscribe'
+
+/**
+ * Mails a member in their language, with one-click unsubscribe, unless they have the toggle off.
+ * It rejects only when another try might succeed.
+ */
+export async function mailMember(
+  { db, log, mailer, settings }: Pick<Parts, 'db' | 'log' | 'mailer' | 'settings'>,
+  memberId: string,
+  toggle: AlertToggle,
+  write: (language: Language) => AlertMailContent
+): Promise<void> {
+  const member = await db.first<{ email: string; language: Language }>(sql`
+    SELECT m.email, m.language FROM members m
+    WHERE m.id = ${memberId} AND m.deleted_at IS NULL AND ${hasToggleOn('m.id', toggle)}`)
+  if (!member) return
+
+  const mail = alertMail(write(member.language), {
+    language: member.language,
+    toggle,
+    publicUrl: settings.publicUrl,
+    unsubscribeUrl: unsubscribeUrl(settings, { memberId, toggle }),
+  })
+  try {
+    await mailer.send({ to: member.email, ...mail })
+  } catch (err) {
+    if (!hasErrorCode(err, 'address_refused')) throw err
+    log.warn({ err }, 'alert mail refused')
+  }
+}

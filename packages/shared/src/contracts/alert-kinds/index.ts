@@ -1,0 +1,15 @@
+import type { AlertKindRules } from './kind'
+import { socialAlertKinds } from './social'
+
+const kinds = {
+  ...socialAlertKinds,
+}
+
+export type AlertKind = keyof typeof kinds
+
+export type AlertDetails = {
+  [Kind in AlertKind]: (typeof kinds)[Kind] extends AlertKindRules<infer Details> ? Details : never
+}
+
+/** Every kind of alert. The compiler then asks for its entry on the server and its icon in the app. */
+export const alertKinds: { [Kind in AlertKind]: AlertKindRules<AlertDetails[Kind]> } = kinds
