@@ -6,6 +6,11 @@ const appId = process.env.APP_ID ?? 'app.whiskerhood'
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
 const serverHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).hostname] : []
 
+const mapKeys = {
+  ios: process.env.GOOGLE_MAPS_IOS_KEY,
+  android: process.env.GOOGLE_MAPS_ANDROID_KEY,
+}
+
 const page = { light: '#FFF9F0', dark: '#0D1117' }
 
 export default {
@@ -32,6 +37,7 @@ export default {
     },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
+  extra: { platformsWithMap: (['ios', 'android'] as const).filter(platform => mapKeys[platform]) },
   plugins: [
     [
       'expo-image-picker',
@@ -43,6 +49,15 @@ export default {
     ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FF715B' }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: en.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -52,6 +67,10 @@ export default {
         backgroundColor: page.light,
         dark: { backgroundColor: page.dark },
       },
+    ],
+    [
+      'react-native-maps',
+      { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android },
     ],
   ],
 } satisfies ExpoConfig

@@ -6,9 +6,11 @@ const compiled = [
   '@react-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  'kdbush',
   'lucide-react-native',
   'nativewind',
   'standard-navigation',
+  'supercluster',
 ]
 
 const projectFor = platform => ({

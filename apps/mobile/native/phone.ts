@@ -1,15 +1,20 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import Constants from 'expo-constants'
 import * as SecureStore from 'expo-secure-store'
 import { cssInterop } from 'nativewind'
-import { Appearance, BackHandler } from 'react-native'
+import { Appearance, BackHandler, Platform } from 'react-native'
 import type { Device } from '../src/device/device'
 import { DatePicker } from './DatePicker'
+import { GoogleMap } from './GoogleMap'
+import { locator } from './locator'
 import { photoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
 import { push } from './push-channel'
 
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
 if (!serverUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, and build again.")
+
+const platformsWithMap = Constants.expoConfig?.extra?.platformsWithMap as string[] | undefined
 
 export const phone: Device = {
   serverUrl: new URL(serverUrl).origin,
@@ -18,6 +23,7 @@ export const phone: Device = {
     set: SecureStore.setItemAsync,
     remove: SecureStore.deleteItemAsync,
   },
+  locator,
   photoFiles,
   push,
   setSystemTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
@@ -29,6 +35,7 @@ export const phone: Device = {
     return () => subscription.remove()
   },
   DatePicker,
+  MapView: platformsWithMap?.includes(Platform.OS) ? GoogleMap : null,
   PhotoViewer,
   SheetTextInput: cssInterop(BottomSheetTextInput, { className: 'style' }),
 }

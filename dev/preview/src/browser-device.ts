@@ -3,6 +3,8 @@ import type { PushChannel } from '@whiskerhood/mobile/src/device/push-channel'
 import { TextInput } from 'react-native'
 import { serverUrl } from './addresses'
 import { DatePicker } from './DatePicker'
+import { locator } from './locator'
+import { DrawnMap } from './map/DrawnMap'
 import { openPhotoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
 import { createInAppPush } from './push-channel'
@@ -20,6 +22,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     set: (key, value) => Promise.resolve(localStorage.setItem(`keychain/${key}`, value)),
     remove: key => Promise.resolve(localStorage.removeItem(`keychain/${key}`)),
   },
+  locator,
   photoFiles: await openPhotoFiles(),
   push: globalThis.whiskerhoodPush ?? createInAppPush(),
   setSystemTheme(theme) {
@@ -31,6 +34,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     return () => window.removeEventListener('keyup', listener)
   },
   DatePicker,
+  MapView: DrawnMap,
   PhotoViewer,
   SheetTextInput: TextInput,
 })

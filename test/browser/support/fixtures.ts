@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test'
 import type { Actor } from '@whiskerhood/dev-server/actors'
 import { startSandbox, type Sandbox } from '@whiskerhood/dev-server/sandbox'
+import type { Point } from '@whiskerhood/shared'
 import { relaySockets } from './network'
 import { servePreview } from './preview-site'
 import { installPushRecorder } from './push-recorder'
@@ -12,6 +13,8 @@ interface PhoneOptions extends BrowserContextOptions {
   at?: string
   /** What the person answers when asked to allow notifications. */
   notifications?: 'granted' | 'denied'
+  /** Where the phone is, or why it cannot tell. By default it is in Bristol. */
+  location?: Point | 'denied' | 'slow'
 }
 
 interface Fixtures {
@@ -49,7 +52,7 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
     const pages: Page[] = []
     const faults: string[] = []
 
-    await provide(async ({ as, at = '/', notifications = 'granted', ...options } = {}) => {
+    await provide(async ({ as, at = '/', location, notifications = 'granted', ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: origin,
         storageState: {
@@ -60,6 +63,7 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
       })
       await context.addInitScript(url => (globalThis.whiskerhoodServerUrl = url), server.url)
       await context.addInitScript(installPushRecorder, notifications)
+      await context.addInitScript(given => (globalThis.whiskerhoodLocation = given), location)
       const page = await context.newPage()
       pages.push(page)
       page.on('pageerror', error => faults.push(error.stack ?? error.message))

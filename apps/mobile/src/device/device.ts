@@ -2,6 +2,8 @@ import { createContext, use, type ComponentType } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { ThemeChoice } from '../theme/tokens'
 import type { DatePickerProps } from './date-picker'
+import type { Locator } from './locator'
+import type { MapProps } from './map'
 import type { PhotoFiles } from './photo-files'
 import type { PhotoViewerProps } from './photo-viewer'
 import type { PushChannel } from './push-channel'
@@ -14,6 +16,7 @@ export interface Device {
     set(key: string, value: string): Promise<void>
     remove(key: string): Promise<void>
   }
+  locator: Locator
   photoFiles: PhotoFiles
   push: PushChannel
   /** Makes the keyboard, pickers and other parts that the system draws follow the app's theme. */
@@ -21,6 +24,8 @@ export interface Device {
   /** Takes over Android's back button until the returned function is called. */
   interceptBack: (onBack: () => void) => () => void
   DatePicker: ComponentType<DatePickerProps>
+  /** Null in a build without a key for Google Maps, whose view would crash. */
+  MapView: ComponentType<MapProps> | null
   PhotoViewer: ComponentType<PhotoViewerProps>
   /** A text input that lifts its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>

@@ -3,6 +3,8 @@ import { ScreenBoundary } from '../components/ui/ScreenBoundary'
 import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
+import { CityScreen } from '../screens/places/CityScreen'
+import { PinScreen } from '../screens/places/PinScreen'
 import { ComposeScreen } from '../screens/posts/ComposeScreen'
 import { EditCommentScreen } from '../screens/posts/EditCommentScreen'
 import { EditPostScreen } from '../screens/posts/EditPostScreen'
@@ -25,6 +27,8 @@ export const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: tabs,
+    City: { screen: CityScreen, options: rising },
+    Pin: { screen: PinScreen, options: rising },
     Post: { screen: PostScreen, linking: 'posts/:id' },
     Settings: { screen: SettingsScreen, linking: 'settings' },
     SignIn: { screen: SignInScreen, options: rising },

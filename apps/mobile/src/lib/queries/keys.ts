@@ -11,6 +11,7 @@ export const keys = {
   },
   me: ['me'],
   passkeys: ['passkeys'],
+  position: ['position'],
   posts: {
     lists: ['posts', 'list'],
     feed: (scope: FeedScope) => ['posts', 'list', 'feed', scope],

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import { useFreshPlace, usePlace, usePlaceChoice } from '../../hooks/use-place'
+import type { Place } from '../../store/settings'
+import { EmptyState } from '../ui/EmptyState'
+import { Text } from '../ui/Text'
+import { PlaceButtons } from './PlaceButtons'
+
+interface Props {
+  /** One sentence on what the place is needed for. */
+  why: string
+  children: (place: Place) => ReactNode
+}
+
+/** Asks where to look, until there is a remembered place. */
+export function PlaceGate({ why, children }: Props) {
+  const { t } = useTranslation()
+  const place = usePlace()
+  const choice = usePlaceChoice()
+  useFreshPlace()
+
+  if (place) return children(place)
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState title={t('places.title')} body={why}>
+        <PlaceButtons {...choice} />
+        <Text variant="caption" color="muted" className="text-center">
+          {t('places.privacy')}
+        </Text>
+      </EmptyState>
+    </ScrollView>
+  )
+}

@@ -1,0 +1,20 @@
+import type { Point } from '@whiskerhood/shared'
+import { create } from 'zustand'
+import type { City } from '../lib/places/city-list'
+
+export interface PinRequest {
+  pin: Point | null
+  /** Where the map opens while there is no pin. By default, at the remembered place. */
+  near?: Point
+  /** Draws a circle of this radius around the pin's snapped point. */
+  circleKm?: number
+  onPick: (pin: Point) => void
+}
+
+interface PlaceRequests {
+  city?: { onPick: (city: City) => void }
+  pin?: PinRequest
+}
+
+/** Who is waiting for the city or the pin screen. A route's parameters cannot hold a function. */
+export const usePlaceRequests = create<PlaceRequests>(() => ({}))
