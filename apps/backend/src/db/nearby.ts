@@ -25,6 +25,8 @@ interface Search {
   alias: string
   columns: Sql
   where: Sql
+  /** Sorts by another `<->` that the same index holds, in place of that from the area's centre. */
+  distance?: Sql
 }
 
 const chordAndId = z.tuple([z.number(), idField])
@@ -32,7 +34,7 @@ const chordAndId = z.tuple([z.number(), idField])
 /** A page of the rows in an area, nearest first. */
 export async function listNearest<Row extends { id: string }>(
   db: Queries,
-  { table, alias, columns, where }: Search,
+  { table, alias, columns, where, distance }: Search,
   input: Area & PageInput
 ): Promise<Page<Row>> {
   type Found = Row & { chord?: number }
@@ -46,13 +48,14 @@ export async function listNearest<Row extends { id: string }>(
     input
   )
   const row = raw(alias)
+  const measure = distance ?? sql`${row}.spot <-> ${spotAt(input)}`
   // The index sorts by distance alone, and rows in one grid cell tie. So the walk takes every row
   // that ties with its last one, and only those few are then sorted by id.
   const found = await db.all<Found>(sql`
     SELECT ${columns}, chord FROM (
       SELECT * FROM (
         SELECT ${row}.*, chord
-        FROM ${raw(table)} ${row}, LATERAL (SELECT ${row}.spot <-> ${spotAt(input)} AS chord) _
+        FROM ${raw(table)} ${row}, LATERAL (SELECT ${measure} AS chord) _
         WHERE ${withinArea(`${alias}.spot`, input)} AND ${page.after} AND ${where}
         ORDER BY chord FETCH FIRST ${page.size} ROWS WITH TIES
       ) ${row} ORDER BY ${page.orderBy} LIMIT ${page.size}

@@ -31,7 +31,9 @@ export interface Paging<Row> {
 }
 
 /** PostgreSQL has no year zero. */
-const timeAndId = z.tuple([instantField.regex(/^[1-9]/), idField])
+export const cursorInstant = instantField.regex(/^[1-9]/)
+
+const timeAndId = z.tuple([cursorInstant, idField])
 
 const byTime =
   (direction: 'ASC' | 'DESC') =>

@@ -4,6 +4,7 @@ import { createAccountRoutes } from './account-routes'
 import { createAlertRoutes } from './alert-routes'
 import { createCommentRoutes } from './comment-routes'
 import type { Handlers } from './handlers'
+import { createListingRoutes } from './listing-routes'
 import { createMemberRoutes } from './member-routes'
 import { createPasskeyRoutes } from './passkey-routes'
 import { createPhotoRoutes } from './photo-routes'
@@ -13,6 +14,7 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountRoutes(parts),
   ...createAlertRoutes(parts),
   ...createCommentRoutes(parts),
+  ...createListingRoutes(parts),
   ...createMemberRoutes(parts),
   ...createPasskeyRoutes(parts),
   ...createPhotoRoutes(parts),

@@ -16,8 +16,10 @@ const floodLimits = {
 
 /** Guards against abuse. They are counted in PostgreSQL, across servers and restarts. */
 const abuseLimits = {
+  adoptionListings: { points: 40, duration: 24 * HOUR },
   codesForAddress: { points: 6, duration: HOUR },
   codesFromClient: { points: 100, duration: HOUR },
+  mailedListings: { points: 8, duration: 24 * HOUR },
   signInTriesFromClient: { points: 300, duration: HOUR },
 }
 

@@ -3,6 +3,7 @@ import { accountEndpoints } from './accounts'
 import { alertToggleEndpoints } from './alert-toggles'
 import { alertEndpoints } from './alerts'
 import { commentEndpoints } from './comments'
+import { listingEndpoints } from './listings'
 import { memberEndpoints } from './members'
 import { passkeyEndpoints } from './passkeys'
 import { photoEndpoints } from './photos'
@@ -14,6 +15,7 @@ export const endpoints = {
   ...alertEndpoints,
   ...alertToggleEndpoints,
   ...commentEndpoints,
+  ...listingEndpoints,
   ...memberEndpoints,
   ...passkeyEndpoints,
   ...photoEndpoints,

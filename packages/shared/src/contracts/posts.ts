@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { EndpointGroup } from './endpoint'
 import { idField, instantField, textField } from './fields'
+import { listingCardSchema } from './listings'
 import { memberSummarySchema } from './members'
 import { pageInput, pageOf } from './paging'
 import { photoSchema, photosField } from './photos'
@@ -17,6 +18,7 @@ export const postSchema = z
     followingAuthor: z.boolean(),
     text: z.string(),
     photos: z.array(photoSchema),
+    listing: listingCardSchema.nullable(),
     likeCount: z.int(),
     liked: z.boolean(),
     commentCount: z.int(),
@@ -66,6 +68,7 @@ export const postEndpoints = {
       id: idField,
       text: postTextField,
       photos: photosField({ max: MAX_POST_PHOTOS }).default([]),
+      listingId: idField.nullish(),
     }),
     output: postSchema,
   },

@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag'
+import { listingCardOf } from '../listings/columns'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
 import { countVisibleTo, type ViewerId } from '../visibility'
@@ -21,6 +22,7 @@ const sameForEveryone = sql`
 
 /** The select list of a `Post`, for `posts p`. */
 export const postColumns = (viewer: ViewerId): Sql => sql`${sameForEveryone},
+  ${listingCardOf(viewer, 'p.listing_id')} AS listing,
   ${countVisibleTo(viewer, likes)} AS "likeCount",
   ${countVisibleTo(viewer, comments)} AS "commentCount",
   (SELECT TRUE FROM likes WHERE post_id = p.id AND member_id = ${viewer}) IS TRUE AS liked,

@@ -2,6 +2,7 @@ import type { Input, Post } from '@whiskerhood/shared'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Database, Queries } from '../../db/database'
 import { requireAuthor } from '../authorship'
+import { visibleListing } from '../listings/listings'
 import { setPhotos } from '../photos/attachments'
 import { createOnce } from '../safe-repeats'
 import { visibleTo, type ViewerId } from '../visibility'
@@ -19,7 +20,7 @@ export const getPost = (db: Queries, viewer: ViewerId, id: string) =>
 export const createPost = (
   db: Database,
   authorId: string,
-  { id, text, photos }: Input<'createPost'>
+  { id, text, photos, listingId }: Input<'createPost'>
 ): Promise<Post> =>
   createOnce(db, {
     table: 'posts',
@@ -28,7 +29,9 @@ export const createPost = (
     insert: () =>
       db.transaction(async tx => {
         const inserted = await tx.run(sql`
-          INSERT INTO posts (id, author_id, text) VALUES (${id}, ${authorId}, ${text})
+          INSERT INTO posts (id, author_id, text, listing_id)
+          SELECT ${id}, ${authorId}, ${text}, ${listingId}
+          WHERE ${listingId ? sql`EXISTS (${visibleListing(authorId, listingId)})` : sql`TRUE`}
           ON CONFLICT (id) DO NOTHING`)
         if (!inserted) return undefined
         if (photos.length > 0) await setPhotos(tx, { table: 'posts', id, authorId }, photos)

@@ -44,7 +44,10 @@ const untouched = { likeCount: 0, liked: false, commentCount: 0, followingAuthor
 export function useWithUnsentPosts(list: PagedQuery<Post>): PagedQuery<ShownPost> {
   const unsent = useUnsentRows(useQueued('post'), list.items)
   const items = useMemo(
-    () => [...unsent.map(post => ({ ...post, ...untouched })).reverse(), ...list.items],
+    () => [
+      ...unsent.map(post => ({ listing: null, ...post, ...untouched })).reverse(),
+      ...list.items,
+    ],
     [unsent, list.items]
   )
   return { ...list, items }

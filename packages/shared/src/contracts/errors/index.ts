@@ -1,12 +1,14 @@
 import { z } from 'zod'
 import { accountErrors } from './accounts'
 import { generalErrors } from './general'
+import { listingErrors } from './listings'
 import { photoErrors } from './photos'
 
 /** Every error code, with its HTTP status and what a person is told in each language. */
 export const errors = {
   ...accountErrors,
   ...generalErrors,
+  ...listingErrors,
   ...photoErrors,
 }
 

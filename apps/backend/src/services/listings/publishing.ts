@@ -1,0 +1,64 @@
+import { ApiError, type Input, type Listing } from '@whiskerhood/shared'
+import sql from 'sql-template-tag'
+import type { Database, Queries } from '../../db/database'
+import type { Parts } from '../../parts'
+import { setPhotos } from '../photos/attachments'
+import { createOnce } from '../safe-repeats'
+import { storedContent } from './content'
+import { getListing } from './listings'
+import { lockOwnListing } from './ownership'
+
+async function insertListing(tx: Queries, authorId: string, input: Input<'createListing'>) {
+  const { id, kind, catId, relistedFromId, photos } = input
+  const { columns, values } = storedContent(input)
+  // A link to a cat that is gone, or has not synced yet, must not hold up the listing.
+  const inserted = await tx.run(sql`
+    INSERT INTO listings (id, author_id, kind, cat_id, relisted_from_id, ${columns})
+    VALUES (${id}, ${authorId}, ${kind},
+      (SELECT id FROM cats WHERE id = ${catId} AND owner_id = ${authorId}),
+      (SELECT id FROM listings
+        WHERE id = ${relistedFromId} AND author_id = ${authorId} AND status <> 'open'),
+      ${values})
+    ON CONFLICT (id) DO NOTHING`)
+  if (!inserted) return undefined
+  await setPhotos(tx, { table: 'listings', id, authorId }, photos)
+  return getListing(tx, authorId, id)
+}
+
+export function createListing(
+  { db, limits }: Pick<Parts, 'db' | 'limits'>,
+  authorId: string,
+  input: Input<'createListing'>
+): Promise<Listing> {
+  const { id, kind } = input
+  const limit = kind === 'adoption' ? 'adoptionListings' : 'mailedListings'
+
+  /** Only a listing that is really published counts towards the limit. */
+  async function insert() {
+    if (await db.run(sql`SELECT FROM listings WHERE id = ${id}`)) return undefined
+    await limits.spend(limit, authorId)
+    let created
+    try {
+      created = await db.transaction(tx => insertListing(tx, authorId, input))
+    } finally {
+      if (!created) await limits.refund(limit, authorId)
+    }
+    return created
+  }
+
+  const read = () => getListing(db, authorId, id)
+  return createOnce(db, { table: 'listings', id, authorId, insert, read })
+}
+
+export const editListing = (db: Database, authorId: string, input: Input<'editListing'>) =>
+  db.transaction(async tx => {
+    const { id } = input
+    const { kind, status } = await lockOwnListing(tx, authorId, id)
+    if (kind !== input.kind) throw new ApiError('wrong_listing_kind')
+    if (status !== 'open') throw new ApiError('listing_ended')
+
+    const { columns, values } = storedContent(input)
+    await tx.run(sql`UPDATE listings SET (${columns}) = (${values}) WHERE id = ${id}`)
+    await setPhotos(tx, { table: 'listings', id, authorId }, input.photos)
+    return getListing(tx, authorId, id)
+  })

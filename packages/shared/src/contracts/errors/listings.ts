@@ -1,0 +1,12 @@
+export const listingErrors = {
+  listing_ended: {
+    status: 409,
+    en: 'This listing has ended. You can list the cat again.',
+    es: 'Este anuncio ha terminado. Puedes volver a publicarlo.',
+  },
+  wrong_listing_kind: {
+    status: 422,
+    en: 'That does not apply to this kind of listing.',
+    es: 'Eso no corresponde a este tipo de anuncio.',
+  },
+}
