@@ -56,3 +56,13 @@ export function usePagedQuery<Item extends { id: string }>(
     },
   }
 }
+
+export interface Refetchable {
+  refetch: () => Promise<unknown>
+}
+
+/** For a list under a header: a pull then refreshes the header's query too. */
+export const refreshingAlso = <Item>(list: PagedQuery<Item>, header: Refetchable) => ({
+  ...list,
+  refresh: () => Promise.all([list.refresh(), header.refetch()]),
+})

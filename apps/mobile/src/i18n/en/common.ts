@@ -19,6 +19,7 @@ export const common = {
   edited: 'edited',
   hidden: 'Hidden from others',
   counter: '{{used}} / {{max}}',
+  checkFields: 'Correct what is marked above.',
   keepEditing: 'Keep editing',
   discardChanges: 'Discard your changes?',
   discardChangesBody: 'What you have changed will not be saved.',

@@ -19,6 +19,7 @@ export const common = {
   edited: 'editado',
   hidden: 'Oculto para los demás',
   counter: '{{used}} / {{max}}',
+  checkFields: 'Corrige lo que está marcado arriba.',
   keepEditing: 'Seguir editando',
   discardChanges: '¿Descartar los cambios?',
   discardChangesBody: 'Lo que has cambiado no se guardará.',
