@@ -1,5 +1,5 @@
 import { expect, it, jest } from '@jest/globals'
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { launchCameraAsync } from 'expo-image-picker'
 import { Image, Linking } from 'react-native'
 import { maya, press, startApp } from './support/app'
@@ -42,7 +42,7 @@ it("opens a post, and its photo in the phone's viewer", async () => {
 it('explains a denied camera, links to the settings and still offers the gallery', async () => {
   await startApp()
   await press('button', 'Write a post')
-  fireEvent.changeText(await screen.findByLabelText('Your post'), '🐈‍⬛🐈‍⬛')
+  await fireEventAsync.changeText(await screen.findByLabelText('Your post'), '🐈‍⬛🐈‍⬛')
   expect(await screen.findByText('2 / 2,000')).toBeOnTheScreen()
 
   await press('button', 'Camera')
