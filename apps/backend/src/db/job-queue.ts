@@ -8,6 +8,7 @@ export interface JobPayloads {
   clearExpired: undefined
   clearOldAlerts: undefined
   mailAlert: { id: string }
+  mailUrgentCase: { caseId: string; moderatorId: string }
   removePhotoFiles: { id: string }
 }
 

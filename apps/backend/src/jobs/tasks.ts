@@ -6,6 +6,7 @@ import { mailAlert } from '../services/alerts/mail-alert'
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
 import { clearAbandonedUploads } from '../services/photos/uploads'
+import { mailUrgentCase } from '../services/reports/urgent-cases'
 
 type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> }
 
@@ -23,5 +24,6 @@ export const createTasks = (parts: Parts): Tasks => ({
   },
   clearOldAlerts: () => clearOldAlerts(parts.db),
   mailAlert: ({ id }) => mailAlert(parts, id),
+  mailUrgentCase: payload => mailUrgentCase(parts, payload),
   removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
 })

@@ -6,9 +6,12 @@ import { createCommentRoutes } from './comment-routes'
 import type { Handlers } from './handlers'
 import { createListingRoutes } from './listing-routes'
 import { createMemberRoutes } from './member-routes'
+import { createModerationRoutes } from './moderation-routes'
 import { createPasskeyRoutes } from './passkey-routes'
 import { createPhotoRoutes } from './photo-routes'
 import { createPostRoutes } from './post-routes'
+import { createReportRoutes } from './report-routes'
+import { createSearchRoutes } from './search-routes'
 
 export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountRoutes(parts),
@@ -16,7 +19,10 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createCommentRoutes(parts),
   ...createListingRoutes(parts),
   ...createMemberRoutes(parts),
+  ...createModerationRoutes(parts),
   ...createPasskeyRoutes(parts),
   ...createPhotoRoutes(parts),
   ...createPostRoutes(parts),
+  ...createReportRoutes(parts),
+  ...createSearchRoutes(parts),
 })

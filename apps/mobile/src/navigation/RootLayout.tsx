@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, type PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { ViewerHost } from '../components/photos/ViewerHost'
+import { ReportHost } from '../components/reports/ReportHost'
 import { DialogHost } from '../components/ui/DialogHost'
 import { MenuHost } from '../components/ui/MenuHost'
 import { useIsSheetOpen } from '../components/ui/Sheet'
@@ -28,6 +29,7 @@ export function RootLayout({ children }: PropsWithChildren) {
           {children}
         </View>
         <MenuHost />
+        <ReportHost />
       </BottomSheetModalProvider>
       <ViewerHost />
       <DialogHost />

@@ -5,15 +5,28 @@ import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
 import { CityScreen } from '../screens/places/CityScreen'
 import { PinScreen } from '../screens/places/PinScreen'
+import { CaseScreen } from '../screens/moderation/CaseScreen'
+import { HiddenItemsScreen } from '../screens/moderation/HiddenItemsScreen'
+import { ModerationLogScreen } from '../screens/moderation/ModerationLogScreen'
+import { ModerationScreen } from '../screens/moderation/ModerationScreen'
+import { ReportQueueScreen } from '../screens/moderation/ReportQueueScreen'
+import { SuspendedMembersScreen } from '../screens/moderation/SuspendedMembersScreen'
+import { SuspensionScreen } from '../screens/moderation/SuspensionScreen'
 import { ComposeScreen } from '../screens/posts/ComposeScreen'
 import { EditCommentScreen } from '../screens/posts/EditCommentScreen'
 import { EditPostScreen } from '../screens/posts/EditPostScreen'
 import { LikesScreen } from '../screens/posts/LikesScreen'
 import { PostScreen } from '../screens/posts/PostScreen'
+import { BlockedScreen } from '../screens/profile/BlockedScreen'
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen'
+import { FollowersScreen, FollowingScreen } from '../screens/profile/FollowsScreen'
+import { MemberScreen } from '../screens/profile/MemberScreen'
+import { SearchScreen } from '../screens/search/SearchScreen'
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { UnsentScreen } from '../screens/settings/UnsentScreen'
 import { MembersOnly } from './MembersOnly'
+import { ModeratorsOnly } from './ModeratorsOnly'
 import { RootLayout } from './RootLayout'
 import { tabs } from './tabs'
 
@@ -38,13 +51,31 @@ export const rootStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <MembersOnly>{children}</MembersOnly>,
       screens: {
         Activity: { screen: ActivityScreen, linking: 'activity' },
+        Blocked: { screen: BlockedScreen, linking: 'settings/blocked' },
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
         EditComment: { screen: EditCommentScreen, options: rising },
         EditPost: { screen: EditPostScreen, options: rising },
+        EditProfile: { screen: EditProfileScreen, linking: 'profile/edit', options: rising },
+        Followers: { screen: FollowersScreen, linking: 'members/:id/followers' },
+        Following: { screen: FollowingScreen, linking: 'members/:id/following' },
         Likes: { screen: LikesScreen, linking: 'posts/:id/likes' },
+        Member: { screen: MemberScreen, linking: 'members/:id' },
         Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
         Passkeys: { screen: PasskeysScreen, linking: 'settings/passkeys' },
+        Search: { screen: SearchScreen, linking: 'search' },
+        Suspension: { screen: SuspensionScreen, linking: 'suspension' },
         Unsent: { screen: UnsentScreen, linking: 'unsent' },
+      },
+    },
+    Moderators: {
+      screenLayout: ({ children }) => <ModeratorsOnly>{children}</ModeratorsOnly>,
+      screens: {
+        Case: { screen: CaseScreen, linking: 'moderation/reports/:id' },
+        HiddenItems: { screen: HiddenItemsScreen, linking: 'moderation/hidden' },
+        Moderation: { screen: ModerationScreen, linking: 'moderation' },
+        ModerationLog: { screen: ModerationLogScreen, linking: 'moderation/log' },
+        ReportQueue: { screen: ReportQueueScreen, linking: 'moderation/reports' },
+        SuspendedMembers: { screen: SuspendedMembersScreen, linking: 'moderation/suspended' },
       },
     },
   },

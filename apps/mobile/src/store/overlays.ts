@@ -1,3 +1,4 @@
+import type { ReportTargetType } from '@whiskerhood/shared'
 import type { LucideIcon } from 'lucide-react-native'
 import { create } from 'zustand'
 import { describeError } from '../i18n'
@@ -18,9 +19,17 @@ export interface Question {
   isDestructive?: boolean
 }
 
+export interface ReportRequest {
+  targetType: ReportTargetType
+  targetId: string
+  /** Takes the item off the screen, if the server answers that it is now hidden. */
+  onHidden?: () => unknown
+}
+
 interface Overlays {
   menu?: { key: number; items: MenuItem[] }
   dialog?: Question & { answer: (isConfirmed: boolean) => void }
+  report?: ReportRequest & { id: string }
   toast?: { key: number; text: string }
   viewer?: { photos: AnyPhoto[]; firstIndex: number }
 }

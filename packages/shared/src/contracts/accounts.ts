@@ -3,22 +3,26 @@ import type { EndpointGroup } from './endpoint'
 import {
   codeField,
   emailField,
+  idField,
   instantField,
   languageField,
   lineField,
   optionalText,
+  textField,
 } from './fields'
-import { memberSummarySchema } from './members'
+import { memberStatusField, memberSummarySchema } from './members'
 
 export const CODE_LIFETIME_MINUTES = 10
 export const CODE_RESEND_SECONDS = 30
 export const MAX_NAME_LENGTH = 30
+export const MAX_BIO_LENGTH = 300
 
 export const meSchema = memberSummarySchema
   .extend({
+    bio: z.string().nullable(),
     email: z.string(),
     role: z.enum(['member', 'moderator']),
-    status: z.enum(['active', 'suspended']),
+    status: memberStatusField,
     language: languageField,
     createdAt: instantField,
   })
@@ -35,6 +39,10 @@ export type Session = z.infer<typeof sessionSchema>
 export const profileInput = z.object({
   displayName: lineField({ min: 2, max: MAX_NAME_LENGTH }),
   city: optionalText(lineField({ max: 80 })),
+})
+
+export const fullProfileInput = profileInput.extend({
+  bio: optionalText(textField({ max: MAX_BIO_LENGTH })),
 })
 
 export const accountEndpoints = {
@@ -74,7 +82,9 @@ export const accountEndpoints = {
     method: 'PATCH',
     path: '/me',
     access: 'member',
-    input: profileInput.extend({ language: languageField }).partial(),
+    input: fullProfileInput
+      .extend({ avatarId: idField.nullable(), language: languageField })
+      .partial(),
     output: meSchema,
   },
 } satisfies EndpointGroup

@@ -5,9 +5,12 @@ import { alertEndpoints } from './alerts'
 import { commentEndpoints } from './comments'
 import { listingEndpoints } from './listings'
 import { memberEndpoints } from './members'
+import { moderationEndpoints } from './moderation'
 import { passkeyEndpoints } from './passkeys'
 import { photoEndpoints } from './photos'
 import { postEndpoints } from './posts'
+import { reportEndpoints } from './reports'
+import { searchEndpoints } from './search'
 
 /** The whole HTTP API. Validation, routes, the client and the OpenAPI document all read this. */
 export const endpoints = {
@@ -17,9 +20,12 @@ export const endpoints = {
   ...commentEndpoints,
   ...listingEndpoints,
   ...memberEndpoints,
+  ...moderationEndpoints,
   ...passkeyEndpoints,
   ...photoEndpoints,
   ...postEndpoints,
+  ...reportEndpoints,
+  ...searchEndpoints,
 }
 
 export type Endpoints = typeof endpoints

@@ -20,5 +20,8 @@ export async function followMember(db: Queries, followerId: string, id: string):
 }
 
 export async function unfollowMember(db: Queries, followerId: string, id: string): Promise<void> {
-  await db.run(sql`DELETE FROM follows WHERE follower_id = ${followerId} AND followee_id = ${id}`)
+  // Takes the pair's lock before the follow's own, as a block does.
+  await db.run(sql`
+    DELETE FROM follows USING lock_member_pair(${followerId}, ${id})
+    WHERE follower_id = ${followerId} AND followee_id = ${id}`)
 }

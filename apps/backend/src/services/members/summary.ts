@@ -8,7 +8,7 @@ import { memberVisibleTo } from '../visibility'
 export function memberSummaryColumns(alias: string): Sql {
   const member = raw(alias)
   return sql`${member}.id, ${member}.display_name AS "displayName", ${member}.city,
-    ${photoUrl(`${alias}.avatar_id`, 'thumb')} AS "avatarUrl"`
+    CASE WHEN NOT ${member}.hidden THEN ${photoUrl(`${alias}.avatar_id`, 'thumb')} END AS "avatarUrl"`
 }
 
 const summaryColumns = memberSummaryColumns('member')

@@ -7,9 +7,14 @@ import { visibleTo, type ViewerId } from '../visibility'
 import { postColumns } from './columns'
 import { followedPostIds } from './following'
 
-const postOrder = newestFirst('p.created_at', 'p.id')
+export const postOrder = newestFirst('p.created_at', 'p.id')
 
-const listPosts = async (db: Queries, viewer: ViewerId, page: Paging<Post>, condition: Sql) =>
+export const listPosts = async (
+  db: Queries,
+  viewer: ViewerId,
+  page: Paging<Post>,
+  condition: Sql
+) =>
   page.toPage(
     await db.all(sql`
       SELECT ${postColumns(viewer)} FROM posts p

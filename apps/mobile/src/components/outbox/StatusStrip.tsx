@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Lock from 'lucide-react-native/icons/lock'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
@@ -8,6 +9,7 @@ import { useDevice } from '../../device/device'
 import { useOutbox } from '../../hooks/use-outbox'
 import { probeServer } from '../../lib/connection'
 import { useConnection } from '../../store/connection'
+import { useMember } from '../../store/session'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 
@@ -35,12 +37,13 @@ const Strip = ({ icon, text, action, onPress }: StripProps) => (
   </Pressable>
 )
 
-/** Says, on every screen, that the app is offline or that something was refused. */
+/** Says, on every screen, that the app is offline or read-only, or that something was refused. */
 export function StatusStrip() {
   const { t } = useTranslation()
   const { serverUrl } = useDevice()
   const navigation = useNavigation()
-  const isReviewing = useRoute().name === 'Unsent'
+  const screen = useRoute().name
+  const isSuspended = useMember()?.status === 'suspended'
   const isOnline = useConnection(state => state.isOnline)
   const refused = useOutbox(items => items.filter(item => item.refusal).length)
 
@@ -54,7 +57,17 @@ export function StatusStrip() {
       />
     )
   }
-  if (refused === 0 || isReviewing) return null
+  if (isSuspended && screen !== 'Suspension') {
+    return (
+      <Strip
+        icon={Lock}
+        text={t('suspension.strip')}
+        action={t('suspension.why')}
+        onPress={() => navigation.navigate('Suspension')}
+      />
+    )
+  }
+  if (refused === 0 || screen === 'Unsent') return null
   return (
     <Strip
       icon={CircleAlert}

@@ -3,7 +3,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
-import { useDeleteComment, type ShownComment } from '../../hooks/api/use-comments'
+import { useBlock } from '../../hooks/api/use-blocks'
+import { useDeleteComment, useReportComment, type ShownComment } from '../../hooks/api/use-comments'
 import { copyItem } from '../../lib/clipboard'
 import { showMenu } from '../../store/overlays'
 import { useMember } from '../../store/session'
@@ -22,6 +23,8 @@ export function CommentMenuButton({ comment, postAuthorId }: Props) {
   const memberId = useMember()?.id
   const isOwn = memberId === author.id
   const deletion = useDeleteComment(comment)
+  const report = useReportComment(comment)
+  const block = useBlock(author)
 
   const openMenu = () =>
     showMenu([
@@ -31,6 +34,8 @@ export function CommentMenuButton({ comment, postAuthorId }: Props) {
         onPress: () => navigation.navigate('EditComment', { id, postId, text }),
       },
       copyItem(text),
+      !isOwn && report.menuItem,
+      !isOwn && block.menuItem(author.id === postAuthorId ? () => navigation.goBack() : undefined),
       (isOwn || memberId === postAuthorId) && {
         label: t('comments.delete'),
         icon: Trash,

@@ -2,8 +2,9 @@ import type { Comment } from '@whiskerhood/shared'
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import type { ShownComment } from '../../hooks/api/use-comments'
+import { useOpenMember } from '../../hooks/use-open-member'
 import { useTimeAgo } from '../../hooks/use-time-ago'
 import { QueuedStatus } from '../outbox/QueuedStatus'
 import { Avatar } from '../ui/Avatar'
@@ -23,15 +24,23 @@ interface Props {
 
 export const CommentRow = memo(function CommentRow({ comment, postAuthorId, onReply }: Props) {
   const { t } = useTranslation()
+  const openMember = useOpenMember()
   const timeAgo = useTimeAgo(comment.createdAt)
   const { author, text, replyTo, hidden, editedAt, queued } = comment
 
   return (
     <View role="article" className="flex-row gap-2">
-      <Avatar member={author} size="small" />
+      <Pressable
+        role="button"
+        aria-label={t('profile.open', { name: author.displayName })}
+        onPress={() => openMember(author.id)}
+        className="-m-1.5 self-start p-1.5 active:opacity-60"
+      >
+        <Avatar member={author} size="small" />
+      </Pressable>
       <View className="flex-1">
         <Card className="gap-0.5 px-3 py-2">
-          <Text variant="smallStrong" numberOfLines={1}>
+          <Text variant="smallStrong" numberOfLines={1} onPress={() => openMember(author.id)}>
             {author.displayName}
           </Text>
           {replyTo && (

@@ -8,10 +8,8 @@ import { useFeed } from '../../hooks/api/use-feed'
 import { useWithUnsentPosts, type ShownPost } from '../../hooks/api/use-posts'
 import { shadows } from '../../theme/tokens'
 import { Icon } from '../ui/Icon'
-import { PagedList } from '../ui/PagedList'
 import { Text } from '../ui/Text'
-import { PostBones } from './PostBones'
-import { PostCard } from './PostCard'
+import { PostList } from './PostList'
 
 export function FeedList({ scope, empty }: { scope: FeedScope; empty: ReactNode }) {
   const { t } = useTranslation()
@@ -28,11 +26,9 @@ export function FeedList({ scope, empty }: { scope: FeedScope; empty: ReactNode 
 
   return (
     <View className="flex-1">
-      <PagedList<ShownPost>
+      <PostList
         list={scope === 'all' ? withUnsent : feed}
         listRef={list}
-        renderItem={post => <PostCard post={post} />}
-        bones={<PostBones />}
         empty={empty}
         hasFloatingButton
       />

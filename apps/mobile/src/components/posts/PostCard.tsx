@@ -32,7 +32,7 @@ export const PostCard = memo(function PostCard({ post, onComment }: Props) {
     <View className="pb-3">
       <Card role="article" className="gap-2.5 p-3.5">
         <MemberLine member={author} details={[timeAgo, editedAt && t('common.edited')]}>
-          <PostMenuButton post={post} onDeleted={isOpen ? () => navigation.goBack() : undefined} />
+          <PostMenuButton post={post} onGone={isOpen ? () => navigation.goBack() : undefined} />
         </MemberLine>
         {hidden && <HiddenTag />}
         {isOpen || queued ? (

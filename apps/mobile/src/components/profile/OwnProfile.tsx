@@ -1,45 +1,41 @@
-import { useNavigation } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import type { Me } from '@whiskerhood/shared'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { useCallback, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useProfile } from '../../hooks/api/use-members'
 import { useMemberPosts, useWithUnsentPosts } from '../../hooks/api/use-posts'
-import { useFormat } from '../../hooks/use-format'
-import { PostBones } from '../posts/PostBones'
-import { PostCard } from '../posts/PostCard'
-import { Avatar } from '../ui/Avatar'
-import { Card } from '../ui/Card'
+import { PostList } from '../posts/PostList'
+import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
-import { PagedList } from '../ui/PagedList'
-import { Section } from '../ui/Section'
-import { Text } from '../ui/Text'
+import { ProfileHeader } from './ProfileHeader'
 
-export function OwnProfile({ member }: { member: Me }) {
+export function OwnProfile({ member, children }: PropsWithChildren<{ member: Me }>) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const format = useFormat()
+  const { data: profile, refetch } = useProfile(member.id)
   const posts = useWithUnsentPosts(useMemberPosts(member.id))
 
+  // A tab stays mounted, and followers arrive meanwhile.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
+
   return (
-    <PagedList
-      list={posts}
-      renderItem={post => <PostCard post={post} />}
-      bones={<PostBones />}
+    <PostList
+      list={{ ...posts, refresh: () => Promise.all([posts.refresh(), refetch()]) }}
       header={
-        <View className="gap-4 pb-2">
-          <Card className="flex-row items-center gap-4 p-4">
-            <Avatar member={member} size="large" />
-            <View className="flex-1">
-              <Text role="heading" aria-level={2} variant="title">
-                {member.displayName}
-              </Text>
-              {member.city && <Text color="muted">{member.city}</Text>}
-              <Text variant="small" color="muted">
-                {t('profile.memberSince', { date: format.month(member.createdAt) })}
-              </Text>
-            </View>
-          </Card>
-          <Section title={t('profile.posts')} />
-        </View>
+        <ProfileHeader
+          member={{ ...member, ...profile }}
+          actions={
+            <Button
+              variant="outline"
+              icon={Pencil}
+              label={t('profile.edit')}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          }
+        >
+          {children}
+        </ProfileHeader>
       }
       empty={
         <EmptyState

@@ -9,6 +9,7 @@ import { removeComment } from '../../lib/queries/post-cache'
 import { useQueued, type QueuedWrite } from '../use-outbox'
 import { useAction } from './use-action'
 import { usePagedQuery, type PagedQuery } from './use-paged-query'
+import { useReport } from './use-reports'
 import { useUnsentRows } from './use-unsent-rows'
 
 export type ShownComment = Comment & { queued?: QueuedWrite }
@@ -53,3 +54,10 @@ export function useDeleteComment(comment: Comment) {
     }
   )
 }
+
+export const useReportComment = (comment: Comment) =>
+  useReport({
+    targetType: 'comment',
+    targetId: comment.id,
+    onHidden: () => removeComment(api, comment),
+  })

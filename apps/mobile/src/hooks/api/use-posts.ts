@@ -12,6 +12,7 @@ import { useAsMember } from '../use-as-member'
 import { enqueue, useQueued, type QueuedWrite } from '../use-outbox'
 import { useAction } from './use-action'
 import { usePagedQuery, type PagedQuery } from './use-paged-query'
+import { useReport } from './use-reports'
 import { useUnsentRows } from './use-unsent-rows'
 
 /** Opens at once from any list that holds the post, and passes what it then learns to them all. */
@@ -93,3 +94,13 @@ export function useDeletePost(id: string) {
     }
   )
 }
+
+export const useReportPost = (id: string, onHidden?: () => void) =>
+  useReport({
+    targetType: 'post',
+    targetId: id,
+    onHidden() {
+      removeFromLists(keys.posts.lists, id)
+      onHidden?.()
+    },
+  })

@@ -39,11 +39,3 @@ export const passkeys = {
   emptyTitle: 'Sign in without a code',
   emptyBody: 'A passkey lets you in with your face, fingerprint or screen lock.',
 }
-
-export const profile = {
-  title: 'Profile',
-  memberSince: 'Member since {{date}}',
-  posts: 'Posts',
-  emptyTitle: 'Say hello',
-  emptyBody: 'Your posts will gather here.',
-}

@@ -38,11 +38,3 @@ export const passkeys = {
   emptyTitle: 'Entra sin código',
   emptyBody: 'Con una llave de acceso entras con tu cara, tu huella o el bloqueo de pantalla.',
 }
-
-export const profile = {
-  title: 'Perfil',
-  memberSince: 'Miembro desde {{date}}',
-  posts: 'Publicaciones',
-  emptyTitle: 'Saluda al vecindario',
-  emptyBody: 'Aquí se irán reuniendo tus publicaciones.',
-}

@@ -7,9 +7,25 @@ export const keys = {
     unread: ['alerts', 'unread'],
   },
   comments: {
+    all: ['comments'],
     of: (postId: string) => ['comments', postId],
   },
   me: ['me'],
+  members: {
+    all: ['members'],
+    blocked: ['members', 'blocked'],
+    follows: (id: string, side: string) => ['members', side, id],
+    profile: (id: string) => ['members', 'profile', id],
+    search: (words: string) => ['members', 'search', words],
+  },
+  moderation: {
+    all: ['moderation'],
+    case: (id: string) => ['moderation', 'case', id],
+    hidden: ['moderation', 'hidden'],
+    log: ['moderation', 'log'],
+    open: ['moderation', 'open'],
+    suspended: ['moderation', 'suspended'],
+  },
   passkeys: ['passkeys'],
   position: ['position'],
   posts: {
@@ -17,9 +33,11 @@ export const keys = {
     feed: (scope: FeedScope) => ['posts', 'list', 'feed', scope],
     feedHead: (scope: FeedScope) => ['posts', 'list', 'feed', scope, 'head'],
     by: (memberId: string) => ['posts', 'list', 'by', memberId],
+    search: (words: string) => ['posts', 'list', 'search', words],
     details: ['posts', 'detail'],
     detail: (id: string) => ['posts', 'detail', id],
     likes: (id: string) => ['posts', 'likes', id],
   },
   pushPermission: ['push-permission'],
+  suspension: ['suspension'],
 }

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import type { FeedScope } from '@whiskerhood/shared'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
+import Search from 'lucide-react-native/icons/search'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FeedList } from '../../components/posts/FeedList'
 import { EmptyState } from '../../components/ui/EmptyState'
 import { FloatingButton } from '../../components/ui/FloatingButton'
+import { IconButton } from '../../components/ui/IconButton'
 import { Segmented } from '../../components/ui/Segmented'
 import { TabScreen } from '../../components/ui/TabScreen'
 import { useAsMember } from '../../hooks/use-as-member'
@@ -45,7 +47,17 @@ export function FeedScreen() {
     )
 
   return (
-    <TabScreen title={t('common.appName')} hasMark>
+    <TabScreen
+      title={t('common.appName')}
+      hasMark
+      actions={
+        <IconButton
+          icon={Search}
+          label={t('search.title')}
+          onPress={() => asMember(() => navigation.navigate('Search'))}
+        />
+      }
+    >
       <View className="px-4 pb-1 pt-3">
         <Segmented
           label={t('feed.title')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { GuestState } from '../../components/accounts/GuestState'
 import { OwnProfile } from '../../components/profile/OwnProfile'
+import { ProfileMenu } from '../../components/profile/ProfileMenu'
 import { IconButton } from '../../components/ui/IconButton'
 import { TabScreen } from '../../components/ui/TabScreen'
 import { useMember } from '../../store/session'
@@ -25,7 +26,9 @@ export function ProfileScreen() {
       }
     >
       {member ? (
-        <OwnProfile member={member} />
+        <OwnProfile member={member}>
+          <ProfileMenu member={member} />
+        </OwnProfile>
       ) : (
         <ScrollView contentContainerClassName="grow">
           <GuestState />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { languages } from '@whiskerhood/shared'
+import Ban from 'lucide-react-native/icons/ban'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LogOut from 'lucide-react-native/icons/log-out'
@@ -51,6 +52,11 @@ export function SettingsScreen() {
               icon={KeyRound}
               label={t('passkeys.title')}
               onPress={() => navigation.navigate('Passkeys')}
+            />
+            <Row
+              icon={Ban}
+              label={t('blocks.title')}
+              onPress={() => navigation.navigate('Blocked')}
             />
             <Row
               icon={CloudUpload}

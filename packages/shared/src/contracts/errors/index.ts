@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { accountErrors } from './accounts'
 import { generalErrors } from './general'
 import { listingErrors } from './listings'
+import { moderationErrors } from './moderation'
 import { photoErrors } from './photos'
 
 /** Every error code, with its HTTP status and what a person is told in each language. */
@@ -9,6 +10,7 @@ export const errors = {
   ...accountErrors,
   ...generalErrors,
   ...listingErrors,
+  ...moderationErrors,
   ...photoErrors,
 }
 

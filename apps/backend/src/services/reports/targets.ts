@@ -1,0 +1,32 @@
+import type { ReportTargetType } from '@whiskerhood/shared'
+import sql, { type Sql } from 'sql-template-tag'
+
+/** A kind of thing that can be reported. Its SQL reads the thing's row as `item`. */
+export interface ReportTarget {
+  /** A table with `id`, `hidden` and `deleted_at`. */
+  table: string
+  authorColumn?: string
+  /** The words that a moderator judges. */
+  text: Sql
+  /** Who may report it. By default anyone, until it is deleted, with no block against its author. */
+  reportableBy?: (memberId: string) => Sql
+  /**
+   * It has one reader, so one report hides it. Telling its author would give that reader away, so
+   * they hear only of a moderator's decision.
+   */
+  isPrivate?: true
+  /** Whether hiding it wrongly does harm by the hour. It then leads the queue, and sends mail. */
+  isUrgent?: Sql
+}
+
+export const reportTargets: Record<ReportTargetType, ReportTarget> = {
+  comment: { table: 'comments', text: sql`item.text` },
+  post: { table: 'posts', text: sql`item.text` },
+  profile: {
+    table: 'members',
+    authorColumn: 'id',
+    text: sql`concat_ws(E'\\n', item.display_name, item.city, item.bio)`,
+    // Blocking someone must not be a way to escape their report.
+    reportableBy: () => sql`item.deleted_at IS NULL`,
+  },
+}

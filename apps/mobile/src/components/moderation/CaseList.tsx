@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReportCaseSummary } from '@whiskerhood/shared'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import type { PagedQuery } from '../../hooks/api/use-paged-query'
+import { PhotoImage } from '../photos/PhotoImage'
+import { Card } from '../ui/Card'
+import { PagedList } from '../ui/PagedList'
+import { Bone } from '../ui/Skeleton'
+import { Text } from '../ui/Text'
+import { Age } from './Age'
+import { CaseTags } from './CaseTags'
+
+function CaseRow({ reportCase }: { reportCase: ReportCaseSummary }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { id, targetType, author, snapshot, current, openedAt, hiddenAt } = reportCase
+  const content = snapshot ?? current
+  const photo = content?.photos[0]
+  const since = openedAt ?? hiddenAt
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Case', { id })}
+      className="pb-3 active:opacity-70"
+    >
+      <Card className="gap-2.5 p-3.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+            {[t(`moderation.types.${targetType}`), author?.displayName].filter(Boolean).join(' · ')}
+          </Text>
+          {since && <Age instant={since} />}
+        </View>
+        <View className="flex-row items-start gap-3">
+          <Text variant="small" numberOfLines={3} className="flex-1">
+            {content?.text}
+          </Text>
+          {photo && (
+            <View className="h-16 w-16 overflow-hidden rounded-control bg-track">
+              <PhotoImage photo={photo} />
+            </View>
+          )}
+        </View>
+        <CaseTags reportCase={reportCase} />
+      </Card>
+    </Pressable>
+  )
+}
+
+export const CaseList = (props: { list: PagedQuery<ReportCaseSummary>; empty: ReactNode }) => (
+  <PagedList
+    {...props}
+    renderItem={reportCase => <CaseRow reportCase={reportCase} />}
+    bones={<Bone className="mb-3 h-32 rounded-card" />}
+  />
+)

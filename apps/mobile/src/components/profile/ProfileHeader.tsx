@@ -1,0 +1,23 @@
+import type { MemberProfile, MemberSummary } from '@whiskerhood/shared'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Section } from '../ui/Section'
+import { ProfileCard } from './ProfileCard'
+
+interface Props extends PropsWithChildren {
+  member: MemberSummary & Partial<MemberProfile>
+  actions: ReactNode
+}
+
+/** All of a profile that stands above its posts. */
+export function ProfileHeader({ member, actions, children }: Props) {
+  const { t } = useTranslation()
+  return (
+    <View className="gap-4 pb-2">
+      <ProfileCard member={member}>{actions}</ProfileCard>
+      {children}
+      <Section title={t('profile.posts')} />
+    </View>
+  )
+}

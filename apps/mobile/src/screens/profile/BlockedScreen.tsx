@@ -1,0 +1,43 @@
+import type { MemberSummary } from '@whiskerhood/shared'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { MemberLine } from '../../components/members/MemberLine'
+import { Button } from '../../components/ui/Button'
+import { EmptyState } from '../../components/ui/EmptyState'
+import { PagedList } from '../../components/ui/PagedList'
+import { Screen } from '../../components/ui/Screen'
+import { useBlocked, useUnblock } from '../../hooks/api/use-blocks'
+
+function BlockedRow({ member }: { member: MemberSummary }) {
+  const { t } = useTranslation()
+  const unblock = useUnblock(member)
+  return (
+    <View className="py-2">
+      <MemberLine member={member} onPress={unblock.run}>
+        <Button
+          isCompact
+          variant="outline"
+          label={t('blocks.unblock')}
+          aria-label={t('blocks.unblockNamed', { name: member.displayName })}
+          isBusy={unblock.isBusy}
+          onPress={unblock.run}
+        />
+      </MemberLine>
+    </View>
+  )
+}
+
+export function BlockedScreen() {
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('blocks.title')}>
+      <PagedList
+        list={useBlocked()}
+        renderItem={member => <BlockedRow member={member} />}
+        empty={
+          <EmptyState scene="nap" title={t('blocks.emptyTitle')} body={t('blocks.emptyBody')} />
+        }
+      />
+    </Screen>
+  )
+}
