@@ -34,9 +34,6 @@ export interface Paging<Row> {
 export const cursorInstant = instantField.regex(/^[1-9]/)
 
 const timeAndId = z.tuple([cursorInstant, idField])
-export const instantKey = instantField.regex(/^[1-9]/)
-
-const timeAndId = z.tuple([instantKey, idField])
 
 const byTime =
   (direction: 'ASC' | 'DESC') =>

@@ -8,7 +8,7 @@ import {
 import sql, { join, raw, type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from '../../db/database'
-import { instantKey, newestFirst, paging, type Order } from '../../db/paging'
+import { cursorInstant, newestFirst, paging, type Order } from '../../db/paging'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
 import { reportTargets } from '../reports/targets'
@@ -57,7 +57,7 @@ export const listOpenCases = listCases<ReportCaseSummary & { openedAt: string }>
   {
     columns: ['(NOT c.urgent)::int', 'c.opened_at', 'c.id'],
     direction: 'ASC',
-    keySchema: z.tuple([z.literal([0, 1]), instantKey, idField]),
+    keySchema: z.tuple([z.literal([0, 1]), cursorInstant, idField]),
     keyOf: ({ urgent, openedAt, id }) => [Number(!urgent), openedAt, id],
   }
 )
