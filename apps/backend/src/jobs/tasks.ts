@@ -3,6 +3,7 @@ import type { Parts } from '../parts'
 import { clearExpiredCodes } from '../services/accounts/codes'
 import { clearOldAlerts } from '../services/alerts/activity'
 import { mailAlert } from '../services/alerts/mail-alert'
+import { eraseDeletedMessages } from '../services/messages/deletion'
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
 import { clearAbandonedUploads } from '../services/photos/uploads'
@@ -21,6 +22,7 @@ export const createTasks = (parts: Parts): Tasks => ({
     await clearExpiredCodes(parts.db)
     await clearExpiredChallenges(parts.db)
     await clearAbandonedUploads(parts.db)
+    await eraseDeletedMessages(parts.db)
   },
   clearOldAlerts: () => clearOldAlerts(parts.db),
   mailAlert: ({ id }) => mailAlert(parts, id),

@@ -1,17 +1,39 @@
 import type { Server } from 'node:http'
-import { ApiError } from '@whiskerhood/shared'
+import { ApiError, type ErrorBody } from '@whiskerhood/shared'
+import type { Socket } from 'socket.io'
 import { toApiError } from '../middleware/error-handler'
 import type { Parts } from '../parts'
 import { authenticate } from '../services/accounts/sessions'
 import { deliverAlerts } from './alert-delivery'
 import { joinCluster } from './cluster'
+import { serveEvent } from './events'
 import { roomsOf, type SocketCaller } from './sockets'
+
+function refusalOf({ log }: Parts, thrown: unknown): ErrorBody {
+  const error = toApiError(thrown)
+  if (error.status >= 500) log.error({ err: error.cause ?? error }, error.code)
+  return error.toJSON()
+}
 
 async function admit({ db, limits }: Parts, token: unknown): Promise<SocketCaller> {
   if (typeof token !== 'string') throw new ApiError('unauthorized')
   const viewer = await authenticate(db, token)
   await limits.spend('reads', viewer.id)
   return { token, viewer }
+}
+
+const isAcknowledger = (value: unknown): value is (reply: unknown) => void =>
+  typeof value === 'function'
+
+function answerEvents(parts: Parts, socket: Socket, caller: SocketCaller): void {
+  socket.onAny((name: string, ...values: unknown[]) => {
+    const acknowledge = values.find(isAcknowledger)
+    serveEvent(parts, caller, name, values[0]).then(acknowledge, (thrown: unknown) => {
+      const error = refusalOf(parts, thrown)
+      if (acknowledge) acknowledge({ error })
+      else socket.emit('refused', error)
+    })
+  })
 }
 
 /** Accepts members' sockets on the HTTP server's port. */
@@ -27,13 +49,14 @@ export async function startGateway(parts: Parts, server: Server) {
         next()
       },
       (thrown: unknown) => {
-        const error = toApiError(thrown)
-        next(Object.assign(new Error(error.code), { data: error.toJSON() }))
+        const data = refusalOf(parts, thrown)
+        next(Object.assign(new Error(data.code), { data }))
       }
     )
   })
   io.on('connection', socket => {
     void socket.join(roomsOf(socket.data.viewer))
+    answerEvents(parts, socket, socket.data)
   })
   io.attach(server)
 

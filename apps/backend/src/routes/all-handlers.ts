@@ -6,6 +6,7 @@ import { createCommentRoutes } from './comment-routes'
 import type { Handlers } from './handlers'
 import { createListingRoutes } from './listing-routes'
 import { createMemberRoutes } from './member-routes'
+import { createMessageRoutes } from './message-routes'
 import { createModerationRoutes } from './moderation-routes'
 import { createPasskeyRoutes } from './passkey-routes'
 import { createPhotoRoutes } from './photo-routes'
@@ -19,6 +20,7 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createCommentRoutes(parts),
   ...createListingRoutes(parts),
   ...createMemberRoutes(parts),
+  ...createMessageRoutes(parts),
   ...createModerationRoutes(parts),
   ...createPasskeyRoutes(parts),
   ...createPhotoRoutes(parts),

@@ -20,6 +20,7 @@ const abuseLimits = {
   codesForAddress: { points: 6, duration: HOUR },
   codesFromClient: { points: 100, duration: HOUR },
   mailedListings: { points: 8, duration: 24 * HOUR },
+  newConversations: { points: 30, duration: HOUR },
   reportsFromMember: { points: 60, duration: HOUR },
   signInTriesFromClient: { points: 300, duration: HOUR },
 }

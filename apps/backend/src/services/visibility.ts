@@ -10,6 +10,9 @@ const unseenBy = (viewer: ViewerId) => sql`(SELECT unseen_by(${viewer}))::uuid[]
 export const memberVisibleTo = (viewer: ViewerId, column: string): Sql =>
   sql`${raw(column)} <> ALL (${unseenBy(viewer)})`
 
+/** Whether the member in `column` still has an account, for the little that outlives a block. */
+export const memberExists = (column: string): Sql => memberVisibleTo(undefined, column)
+
 /**
  * The one condition for what a viewer may read. `alias` names a table with `deleted_at`, `hidden`
  * and an author. A hidden row stays visible to its author alone.

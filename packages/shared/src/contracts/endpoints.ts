@@ -3,8 +3,11 @@ import { accountEndpoints } from './accounts'
 import { alertToggleEndpoints } from './alert-toggles'
 import { alertEndpoints } from './alerts'
 import { commentEndpoints } from './comments'
+import { conversationEndpoints } from './conversations'
 import { listingEndpoints } from './listings'
 import { memberEndpoints } from './members'
+import { memberEndpoints } from './members'
+import { messageEndpoints } from './messages'
 import { moderationEndpoints } from './moderation'
 import { passkeyEndpoints } from './passkeys'
 import { photoEndpoints } from './photos'
@@ -18,8 +21,11 @@ export const endpoints = {
   ...alertEndpoints,
   ...alertToggleEndpoints,
   ...commentEndpoints,
+  ...conversationEndpoints,
   ...listingEndpoints,
   ...memberEndpoints,
+  ...memberEndpoints,
+  ...messageEndpoints,
   ...moderationEndpoints,
   ...passkeyEndpoints,
   ...photoEndpoints,

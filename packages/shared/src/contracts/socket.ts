@@ -1,5 +1,7 @@
 import type { Alert } from './alerts'
+import { conversationEndpoints, conversationInput } from './conversations'
 import type { ErrorBody } from './errors'
+import { messageEndpoints, type Message } from './messages'
 
 /**
  * What the server tells a member's phones, and each event's payload. Events can be lost or arrive
@@ -9,6 +11,25 @@ export interface ServerEvents {
   'alert:new': Alert
   /** One of the member's phones has read this alert and every older one. */
   'alert:read': { id: string }
+  /** Something in the conversation with this member changed that no other event describes. */
+  'conversation:changed': { memberId: string }
+  /** Goes to the sender's phones too. */
+  'message:new': Message
+  /** This member has read up to `seq`. It goes to their own phones too. */
+  'message:read': { conversationId: string; memberId: string; seq: number }
   /** The error of an event that was sent without asking for an acknowledgement. */
   refused: ErrorBody
+  typing: { conversationId: string; memberId: string }
 }
+
+/** What a client may emit, and the payload of each. */
+export const clientEvents = {
+  'message:read': conversationEndpoints.markConversationRead.input,
+  'message:send': messageEndpoints.sendMessage.input,
+  typing: conversationInput,
+}
+
+export type ClientEventName = keyof typeof clientEvents
+
+/** How `message:send` is acknowledged. Any other event gets `{}`, or the same `{error}`. */
+export type SendReply = { message: Message } | { error: ErrorBody }

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { accountErrors } from './accounts'
 import { generalErrors } from './general'
 import { listingErrors } from './listings'
+import { messageErrors } from './messages'
 import { moderationErrors } from './moderation'
 import { photoErrors } from './photos'
 
@@ -10,6 +11,7 @@ export const errors = {
   ...accountErrors,
   ...generalErrors,
   ...listingErrors,
+  ...messageErrors,
   ...moderationErrors,
   ...photoErrors,
 }

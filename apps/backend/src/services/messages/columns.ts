@@ -1,0 +1,25 @@
+import sql, { raw, type Sql } from 'sql-template-tag'
+import { photosOf } from '../photos/columns'
+
+const photos = photosOf('messages', 'm.id')
+
+/** Inside a JSON value PostgreSQL would write `+00:00`, where the contract has `Z`. */
+const instant = (column: string) => raw(`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`)
+
+const plainColumns = sql`m.id, m.conversation_id AS "conversationId", m.seq,
+  m.sender_id AS "senderId", m.recipient_id AS "recipientId", ${instant('m.created_at')} AS "sentAt",
+  ${instant('m.read_at')} AS "readAt", ${instant('m.deleted_at')} AS "deletedAt"`
+
+/** The select list of a `Message` as one of its two members sees it, for `messages m`. */
+export function messageColumns(viewerId: string): Sql {
+  const isHidden = sql`(m.hidden AND m.recipient_id = ${viewerId})`
+  const hasContent = sql`m.deleted_at IS NULL AND NOT ${isHidden}`
+  return sql`${plainColumns}, ${isHidden} AS hidden,
+    CASE WHEN ${hasContent} THEN m.text ELSE '' END AS text,
+    CASE WHEN ${hasContent} THEN ${photos} -> 0 END AS photo`
+}
+
+/** Whether `messages m` waits to be read by the member of `conversation_members mine`. */
+export const isUnread = sql`m.recipient_id = mine.member_id
+  AND m.conversation_id = mine.conversation_id AND m.seq > mine.cleared_seq
+  AND m.read_at IS NULL AND m.deleted_at IS NULL AND NOT m.hidden`
