@@ -6,7 +6,6 @@ import { commentEndpoints } from './comments'
 import { conversationEndpoints } from './conversations'
 import { listingEndpoints } from './listings'
 import { memberEndpoints } from './members'
-import { memberEndpoints } from './members'
 import { messageEndpoints } from './messages'
 import { moderationEndpoints } from './moderation'
 import { passkeyEndpoints } from './passkeys'
@@ -23,7 +22,6 @@ export const endpoints = {
   ...commentEndpoints,
   ...conversationEndpoints,
   ...listingEndpoints,
-  ...memberEndpoints,
   ...memberEndpoints,
   ...messageEndpoints,
   ...moderationEndpoints,
