@@ -10,3 +10,12 @@ RETURN cube(ARRAY[6371 * cosd(lat) * cosd(lng), 6371 * cosd(lat) * sind(lng), 63
 -- The straight line between two spots that are `km` apart along the ground.
 CREATE FUNCTION chord(km float8) RETURNS float8 LANGUAGE sql IMMUTABLE
 RETURN 2 * 6371 * sin(km / (2 * 6371));
+
+-- The planner takes every box to hold few rows, and so would fetch and sort a whole city. The cost
+-- steers it to the walk along the index, the one plan that is charged for the box only once.
+-- A SQL function would be inlined and lose its cost.
+CREATE FUNCTION box_around(centre cube, km float8) RETURNS cube
+LANGUAGE plpgsql IMMUTABLE STRICT COST 2000 AS $$
+BEGIN
+  RETURN cube_enlarge(centre, chord(km), 3);
+END $$;

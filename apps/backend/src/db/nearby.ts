@@ -12,7 +12,7 @@ const spotAt = ({ lat, lng }: Point) => sql`(SELECT spot_at(${lat}, ${lng}))`
  * index stop early in an empty area, and the distance trims the box's corners.
  */
 export const withinKmOf = (column: string, centre: Sql, km: Sql | number): Sql =>
-  sql`(${raw(column)} <@ cube_enlarge(${centre}, chord(${km}), 3)
+  sql`(${raw(column)} <@ box_around(${centre}, ${km})
     AND ${raw(column)} <-> ${centre} <= chord(${km}))`
 
 export const withinArea = (column: string, area: Area): Sql =>
