@@ -9,6 +9,7 @@ import { openAlertToggles } from './alerts/toggles'
 import { onResume } from './connection'
 import { openDrafts } from './drafts'
 import { createTransport } from './http'
+import { followSafety } from './live-safety'
 import { openOutbox } from './outbox/outbox'
 import { openLocalPhotos } from './photos/local-photos'
 import { openSavedQueries } from './queries/saved-queries'
@@ -80,6 +81,7 @@ export async function openAccount(
       socket.on('connect', outbox.sendNow)
       socket.on('connect', alertToggles.refresh)
       followAlerts(socket, notify)
+      followSafety(socket)
       socket.start()
     },
 

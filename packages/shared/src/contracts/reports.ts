@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { Translated } from '../rules/languages'
 import type { EndpointGroup } from './endpoint'
 import { idField, optionalText, textField } from './fields'
 
@@ -9,6 +10,15 @@ const reportTargetTypes = ['comment', 'post', 'profile'] as const
 export const reportTargetTypeField = z.enum(reportTargetTypes)
 
 export type ReportTargetType = z.infer<typeof reportTargetTypeField>
+
+export const reportTargetNames = {
+  comment: { en: 'Comment', es: 'Comentario' },
+  listing: { en: 'Listing', es: 'Anuncio' },
+  message: { en: 'Message', es: 'Mensaje' },
+  post: { en: 'Post', es: 'Publicación' },
+  profile: { en: 'Profile', es: 'Perfil' },
+  review: { en: 'Review', es: 'Reseña' },
+} satisfies Record<string, Translated>
 
 export const reportReasonField = z.enum(['spam', 'abuse', 'scam', 'other'])
 

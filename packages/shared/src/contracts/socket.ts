@@ -17,6 +17,8 @@ export interface ServerEvents {
   'message:new': Message
   /** This member has read up to `seq`. It goes to their own phones too. */
   'message:read': { conversationId: string; memberId: string; seq: number }
+  /** One of the member's phones has blocked this member. The blocked member hears nothing. */
+  'member:blocked': { id: string }
   /** The error of an event that was sent without asking for an acknowledgement. */
   refused: ErrorBody
   typing: { conversationId: string; memberId: string }

@@ -5,13 +5,13 @@ import {
   type ReportCase,
   type ReportCaseSummary,
 } from '@whiskerhood/shared'
-import sql, { join, raw, type Sql } from 'sql-template-tag'
+import sql, { type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from '../../db/database'
 import { cursorInstant, newestFirst, paging, type Order } from '../../db/paging'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
-import { reportTargets } from '../reports/targets'
+import { fromCaseItem } from '../reports/case-item'
 import { historyOf } from './log'
 
 /** Blocks hide no case. Their own are closed to a moderator, who would learn who reported them. */
@@ -20,14 +20,7 @@ export const caseOpenTo = (moderatorId: string) => sql`c.author_id IS DISTINCT F
 const content = (text: Sql, table: string, idColumn: string) =>
   sql`json_build_object('text', coalesce(${text}, ''), 'photos', ${photosOf(table, idColumn)})`
 
-const currentContent = sql`CASE c.target_type ${join(
-  Object.entries(reportTargets).map(
-    ([type, { table, text }]) => sql`WHEN ${type} THEN (
-      SELECT ${content(text, table, 'item.id')} FROM ${raw(table)} item
-      WHERE item.id = c.target_id AND item.deleted_at IS NULL)`
-  ),
-  ' '
-)} END`
+const currentContent = fromCaseItem(({ text, table }) => content(text, table, 'item.id'))
 
 const snapshot = content(sql`r.snapshot`, 'reports', 'r.id')
 const openReports = sql`FROM reports r WHERE r.case_id = c.id AND r.status = 'open'`

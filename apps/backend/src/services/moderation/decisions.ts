@@ -1,7 +1,7 @@
 import type { CaseDecision, Input } from '@whiskerhood/shared'
 import sql, { raw } from 'sql-template-tag'
 import type { Database, Queries } from '../../db/database'
-import { caseStateColumns, setHidden, type CaseState } from '../reports/hiding'
+import { caseStateColumns, setHidden, tellAuthor, type CaseState } from '../reports/hiding'
 import { reportTargets } from '../reports/targets'
 import { caseOpenTo } from './cases'
 import { recordAction } from './log'
@@ -12,6 +12,9 @@ const hasEffect: Record<CaseDecision, (state: CaseState) => boolean> = {
   restore: ({ isOpen, isHidden }) => isOpen || isHidden,
   dismiss: ({ isOpen }) => isOpen,
 }
+
+const authorKnowsItIsHidden = ({ isHidden, isOpen, targetType }: CaseState) =>
+  isHidden && !(isOpen && reportTargets[targetType].isPrivate)
 
 /** Locks the item before its case, in the same order as a new report does. */
 async function lockCase(tx: Queries, moderatorId: string, id: string): Promise<CaseState> {
@@ -48,6 +51,8 @@ export const decideCase = (
     const hides = decision === 'hide'
     if (hides !== reportCase.isHidden) await setHidden(tx, reportCase, hides)
     await closeCase(tx, id, hides ? 'actioned' : 'dismissed')
+    if (hides) await tellAuthor(tx, reportCase, 'hiddenByModerator')
+    else if (authorKnowsItIsHidden(reportCase)) await tellAuthor(tx, reportCase, 'restored')
     await recordAction(tx, {
       moderatorId,
       action: decision,

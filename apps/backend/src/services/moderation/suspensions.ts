@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto'
 import { ApiError, type Input, type Me, type Output, type PageInput } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Database, Queries } from '../../db/database'
 import { newestFirst, paging } from '../../db/paging'
 import type { Parts } from '../../parts'
+import { raiseAlert } from '../alerts/raise'
 import { memberSummaryColumns } from '../members/summary'
 import { recordAction } from './log'
 
@@ -27,6 +29,8 @@ export const setMemberStatus = (
       UPDATE members SET status = ${status}, status_reason = ${reason}, status_since = now()
       WHERE id = ${id}`)
     await recordAction(tx, { moderatorId, action, subjectId: id, memberId: id, reason })
+    const kind = action === 'suspend' ? 'suspended' : 'reinstated'
+    await raiseAlert(tx, { kind, to: id, subjectId: id, occasion: randomUUID() })
   })
 
 const suspendedMembers = sql`

@@ -1,6 +1,8 @@
-import type { ReportTargetType } from '@whiskerhood/shared'
+import { randomUUID } from 'node:crypto'
+import type { AlertKind, ReportTargetType } from '@whiskerhood/shared'
 import sql, { raw } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
+import { raiseAlert } from '../alerts/raise'
 import { reportTargets } from './targets'
 import { escalateIfUrgent } from './urgent-cases'
 
@@ -29,6 +31,11 @@ export async function setHidden(tx: Queries, reportCase: CaseState, hidden: bool
     UPDATE report_cases SET hidden_at = CASE WHEN ${hidden} THEN now() END WHERE id = ${id}`)
 }
 
+export async function tellAuthor(tx: Queries, { id, authorId }: CaseState, kind: AlertKind) {
+  // An item can be hidden and restored many times, and each time is news.
+  if (authorId) await raiseAlert(tx, { kind, to: authorId, subjectId: id, occasion: randomUUID() })
+}
+
 /** Each member counts once, and not at all if the same content was cleared after they reported it. */
 const countReporters = (tx: Queries, caseId: string) =>
   tx.run(sql`
@@ -39,8 +46,10 @@ const countReporters = (tx: Queries, caseId: string) =>
         AND cleared.reporter_id = r.reporter_id AND cleared.fingerprint = r.fingerprint)`)
 
 export async function hideIfReportedEnough(tx: Queries, reportCase: CaseState): Promise<void> {
-  const needed = reportTargets[reportCase.targetType].isPrivate ? 1 : REPORTERS_TO_HIDE
+  const target = reportTargets[reportCase.targetType]
+  const needed = target.isPrivate ? 1 : REPORTERS_TO_HIDE
   if (reportCase.isHidden || (await countReporters(tx, reportCase.id)) < needed) return
   await setHidden(tx, reportCase, true)
-  await escalateIfUrgent(tx, reportCase.id, reportTargets[reportCase.targetType])
+  if (!target.isPrivate) await tellAuthor(tx, reportCase, 'hiddenByReports')
+  await escalateIfUrgent(tx, reportCase.id, target)
 }

@@ -8,6 +8,8 @@ export interface ReportTarget {
   authorColumn?: string
   /** The words that a moderator judges. */
   text: Sql
+  /** The deep link at which its author finds it. By default, their Profile tab. */
+  link?: Sql
   /** Who may report it. By default anyone, until it is deleted, with no block against its author. */
   reportableBy?: (memberId: string) => Sql
   /**
@@ -20,8 +22,8 @@ export interface ReportTarget {
 }
 
 export const reportTargets: Record<ReportTargetType, ReportTarget> = {
-  comment: { table: 'comments', text: sql`item.text` },
-  post: { table: 'posts', text: sql`item.text` },
+  comment: { table: 'comments', text: sql`item.text`, link: sql`'/posts/' || item.post_id` },
+  post: { table: 'posts', text: sql`item.text`, link: sql`'/posts/' || item.id` },
   profile: {
     table: 'members',
     authorColumn: 'id',

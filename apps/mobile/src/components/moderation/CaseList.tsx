@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReportCaseSummary } from '@whiskerhood/shared'
+import { reportTargetNames, type ReportCaseSummary } from '@whiskerhood/shared'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import type { PagedQuery } from '../../hooks/api/use-paged-query'
+import { useLanguage } from '../../hooks/use-language'
 import { PhotoImage } from '../photos/PhotoImage'
 import { Card } from '../ui/Card'
 import { PagedList } from '../ui/PagedList'
@@ -13,7 +13,7 @@ import { Age } from './Age'
 import { CaseTags } from './CaseTags'
 
 function CaseRow({ reportCase }: { reportCase: ReportCaseSummary }) {
-  const { t } = useTranslation()
+  const language = useLanguage()
   const navigation = useNavigation()
   const { id, targetType, author, snapshot, current, openedAt, hiddenAt } = reportCase
   const content = snapshot ?? current
@@ -29,7 +29,9 @@ function CaseRow({ reportCase }: { reportCase: ReportCaseSummary }) {
       <Card className="gap-2.5 p-3.5">
         <View className="flex-row items-center gap-2">
           <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-            {[t(`moderation.types.${targetType}`), author?.displayName].filter(Boolean).join(' · ')}
+            {[reportTargetNames[targetType][language], author?.displayName]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
           {since && <Age instant={since} />}
         </View>

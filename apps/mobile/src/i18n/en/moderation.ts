@@ -15,14 +15,6 @@ export const moderation = {
   reason: 'Reason',
   reasonHint: 'Kept in the log with your name. Only moderators see it.',
   uphold: 'Uphold',
-  types: {
-    comment: 'Comment',
-    listing: 'Listing',
-    message: 'Message',
-    post: 'Post',
-    profile: 'Profile',
-    review: 'Review',
-  },
   queue: {
     title: 'Reports',
     waiting_zero: 'Nothing is waiting',

@@ -16,14 +16,6 @@ export const moderation = {
   reason: 'Motivo',
   reasonHint: 'Queda en el registro con tu nombre. Solo lo ve el equipo de moderación.',
   uphold: 'Ratificar',
-  types: {
-    comment: 'Comentario',
-    listing: 'Anuncio',
-    message: 'Mensaje',
-    post: 'Publicación',
-    profile: 'Perfil',
-    review: 'Reseña',
-  },
   queue: {
     title: 'Denuncias',
     waiting_zero: 'No hay nada pendiente',

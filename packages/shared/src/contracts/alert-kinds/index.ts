@@ -1,7 +1,9 @@
 import type { AlertKindRules } from './kind'
+import { moderationAlertKinds } from './moderation'
 import { socialAlertKinds } from './social'
 
 const kinds = {
+  ...moderationAlertKinds,
   ...socialAlertKinds,
 }
 
