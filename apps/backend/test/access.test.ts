@@ -54,5 +54,8 @@ it('lets a guest write nothing but a sign-in', () => {
 })
 
 it('lets a suspended member write only to leave', () => {
-  expect(namesWhere(each => each.allowSuspended && each.access !== 'guest')).toEqual(['signOut'])
+  expect(namesWhere(each => each.allowSuspended && each.access !== 'guest')).toEqual([
+    'deleteMe',
+    'signOut',
+  ])
 })

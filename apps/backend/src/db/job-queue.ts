@@ -9,6 +9,7 @@ export interface JobPayloads {
   clearOldAlerts: undefined
   mailAlert: { id: string }
   mailUrgentCase: { caseId: string; moderatorId: string }
+  purgeAccount: { id: string }
   removePhotoFiles: { id: string }
 }
 

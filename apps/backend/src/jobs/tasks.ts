@@ -1,6 +1,7 @@
 import type { JobPayloads } from '../db/job-queue'
 import type { Parts } from '../parts'
 import { clearExpiredCodes } from '../services/accounts/codes'
+import { purgeAccount } from '../services/accounts/deletion'
 import { clearOldAlerts } from '../services/alerts/activity'
 import { mailAlert } from '../services/alerts/mail-alert'
 import { eraseDeletedMessages } from '../services/messages/deletion'
@@ -27,5 +28,6 @@ export const createTasks = (parts: Parts): Tasks => ({
   clearOldAlerts: () => clearOldAlerts(parts.db),
   mailAlert: ({ id }) => mailAlert(parts, id),
   mailUrgentCase: payload => mailUrgentCase(parts, payload),
+  purgeAccount: ({ id }) => purgeAccount(parts.db, id),
   removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
 })

@@ -3,6 +3,8 @@ import type { Mail } from './mailer'
 
 /** What each kind of code is for. A code works for its own purpose alone. */
 const purposes = {
+  changeEmail: { en: 'use this address on Whiskerhood', es: 'usar esta dirección en Whiskerhood' },
+  deleteAccount: { en: 'delete your Whiskerhood account', es: 'eliminar tu cuenta de Whiskerhood' },
   signIn: { en: 'sign in to Whiskerhood', es: 'iniciar sesión en Whiskerhood' },
 } satisfies Record<string, Translated>
 

@@ -3,7 +3,9 @@ import { clientOf } from '../middleware/caller'
 import { handleErrors, refuseUnknownPath } from '../middleware/error-handler'
 import type { Parts } from '../parts'
 import { packageFolder } from '../paths'
+import { createDeleteAccountPage } from './delete-account-page'
 import { sendErrorPage } from './error-page'
+import { createLegalPages } from './legal-pages'
 import { createOpenAppPage } from './open-app-page'
 import { createUnsubscribePage } from './unsubscribe-page'
 
@@ -15,6 +17,8 @@ export const createPageRouter = (parts: Parts): Router =>
       await parts.limits.spend(request.method === 'POST' ? 'writes' : 'reads', clientOf(request))
       next()
     })
+    .use(createDeleteAccountPage(parts))
+    .use(createLegalPages(parts))
     .use(createOpenAppPage())
     .use(createUnsubscribePage(parts))
     .use(refuseUnknownPath)

@@ -1,5 +1,6 @@
 import type { Endpoints } from '@whiskerhood/shared'
 import type { Parts } from '../parts'
+import { createAccountChangeRoutes } from './account-change-routes'
 import { createAccountRoutes } from './account-routes'
 import { createAlertRoutes } from './alert-routes'
 import { createCommentRoutes } from './comment-routes'
@@ -8,6 +9,7 @@ import { createListingRoutes } from './listing-routes'
 import { createMemberRoutes } from './member-routes'
 import { createMessageRoutes } from './message-routes'
 import { createModerationRoutes } from './moderation-routes'
+import { createOperatorRoutes } from './operator-routes'
 import { createPasskeyRoutes } from './passkey-routes'
 import { createPhotoRoutes } from './photo-routes'
 import { createPostRoutes } from './post-routes'
@@ -15,6 +17,7 @@ import { createReportRoutes } from './report-routes'
 import { createSearchRoutes } from './search-routes'
 
 export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
+  ...createAccountChangeRoutes(parts),
   ...createAccountRoutes(parts),
   ...createAlertRoutes(parts),
   ...createCommentRoutes(parts),
@@ -22,6 +25,7 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createMemberRoutes(parts),
   ...createMessageRoutes(parts),
   ...createModerationRoutes(parts),
+  ...createOperatorRoutes(parts),
   ...createPasskeyRoutes(parts),
   ...createPhotoRoutes(parts),
   ...createPostRoutes(parts),

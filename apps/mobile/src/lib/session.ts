@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import type { Me, Session } from '@whiskerhood/shared'
+import { ApiError, createClient, type Me, type Session } from '@whiskerhood/shared'
 import type { Device } from '../device/device'
 import { currentAccount, useSession } from '../store/session'
 import { openAccount } from './account'
 import { api } from './api'
+import { sendRequest } from './http'
 
 const TOKEN_KEY = 'token'
 const MEMBER_KEY = 'v1/member'
@@ -47,12 +48,29 @@ export async function signIn(device: Device, session: Session): Promise<void> {
   await enter(device, session)
 }
 
-/** Works offline too: the token then stays unrevoked, but no longer exists anywhere. */
-export async function signOut(device: Device): Promise<void> {
-  api.signOut().catch(() => undefined)
+/** Swaps the token for that of a new sign-in by the same member, and revokes the old one. */
+export async function renewSession(device: Device, session: Session): Promise<void> {
+  // A phone can hold the passkeys of several accounts.
+  if (session.member.id !== useSession.getState().member?.id) throw new ApiError('passkey_refused')
+  const headers = currentAccount().authHeaders
+  await signIn(device, session)
+  const asBefore = createClient(request =>
+    sendRequest(device.serverUrl, { ...request, headers: { ...request.headers, ...headers } })
+  )
+  asBefore.signOut().catch(() => undefined)
+}
+
+/** Removes the signed-in account from the phone, and goes on as a guest. */
+export async function eraseSession(device: Device): Promise<void> {
   await currentAccount().erase()
   await forgetSession(device)
   await enter(device, null)
+}
+
+/** Works offline too: the token then stays unrevoked, but no longer exists anywhere. */
+export async function signOut(device: Device): Promise<void> {
+  api.signOut().catch(() => undefined)
+  await eraseSession(device)
 }
 
 /** Takes in the server's newest word on the signed-in member. */

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { ScreenBoundary } from '../components/ui/ScreenBoundary'
+import { ChangeEmailScreen } from '../screens/accounts/ChangeEmailScreen'
+import { DeleteAccountScreen } from '../screens/accounts/DeleteAccountScreen'
 import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
@@ -22,9 +24,12 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen'
 import { FollowersScreen, FollowingScreen } from '../screens/profile/FollowsScreen'
 import { MemberScreen } from '../screens/profile/MemberScreen'
 import { SearchScreen } from '../screens/search/SearchScreen'
+import { ConsultationsScreen } from '../screens/settings/ConsultationsScreen'
+import { CreditsScreen } from '../screens/settings/CreditsScreen'
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { UnsentScreen } from '../screens/settings/UnsentScreen'
+import { WhatsNewScreen } from '../screens/settings/WhatsNewScreen'
 import { MembersOnly } from './MembersOnly'
 import { ModeratorsOnly } from './ModeratorsOnly'
 import { RootLayout } from './RootLayout'
@@ -42,9 +47,12 @@ export const rootStack = createNativeStackNavigator({
     Tabs: tabs,
     City: { screen: CityScreen, options: rising },
     Pin: { screen: PinScreen, options: rising },
+    Consultations: { screen: ConsultationsScreen, linking: 'settings/consultations' },
+    Credits: { screen: CreditsScreen, linking: 'settings/credits' },
     Post: { screen: PostScreen, linking: 'posts/:id' },
     Settings: { screen: SettingsScreen, linking: 'settings' },
     SignIn: { screen: SignInScreen, options: rising },
+    WhatsNew: { screen: WhatsNewScreen, linking: 'settings/whats-new' },
   },
   groups: {
     Members: {
@@ -52,7 +60,9 @@ export const rootStack = createNativeStackNavigator({
       screens: {
         Activity: { screen: ActivityScreen, linking: 'activity' },
         Blocked: { screen: BlockedScreen, linking: 'settings/blocked' },
+        ChangeEmail: { screen: ChangeEmailScreen, linking: 'settings/email', options: rising },
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
+        DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
         EditComment: { screen: EditCommentScreen, options: rising },
         EditPost: { screen: EditPostScreen, options: rising },
         EditProfile: { screen: EditProfileScreen, linking: 'profile/edit', options: rising },

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { EndpointGroup } from './endpoint'
+import { hasErrorCode } from './errors'
 import {
   codeField,
   emailField,
@@ -16,6 +17,11 @@ export const CODE_LIFETIME_MINUTES = 10
 export const CODE_RESEND_SECONDS = 30
 export const MAX_NAME_LENGTH = 30
 export const MAX_BIO_LENGTH = 300
+
+/** For the `catch` of asking for a code: one that was sent a moment ago is as good as a new one. */
+export function allowRecentCode(error: unknown): void {
+  if (!hasErrorCode(error, 'code_just_sent')) throw error
+}
 
 export const meSchema = memberSummarySchema
   .extend({

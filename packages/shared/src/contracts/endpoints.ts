@@ -1,4 +1,5 @@
 import type { z } from 'zod'
+import { accountChangeEndpoints } from './account-changes'
 import { accountEndpoints } from './accounts'
 import { alertToggleEndpoints } from './alert-toggles'
 import { alertEndpoints } from './alerts'
@@ -8,6 +9,7 @@ import { listingEndpoints } from './listings'
 import { memberEndpoints } from './members'
 import { messageEndpoints } from './messages'
 import { moderationEndpoints } from './moderation'
+import { operatorEndpoints } from './operator'
 import { passkeyEndpoints } from './passkeys'
 import { photoEndpoints } from './photos'
 import { postEndpoints } from './posts'
@@ -16,6 +18,7 @@ import { searchEndpoints } from './search'
 
 /** The whole HTTP API. Validation, routes, the client and the OpenAPI document all read this. */
 export const endpoints = {
+  ...accountChangeEndpoints,
   ...accountEndpoints,
   ...alertEndpoints,
   ...alertToggleEndpoints,
@@ -25,6 +28,7 @@ export const endpoints = {
   ...memberEndpoints,
   ...messageEndpoints,
   ...moderationEndpoints,
+  ...operatorEndpoints,
   ...passkeyEndpoints,
   ...photoEndpoints,
   ...postEndpoints,

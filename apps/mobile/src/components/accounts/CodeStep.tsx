@@ -1,7 +1,8 @@
-import { CODE_LIFETIME_MINUTES, codeField, endpoints, hasErrorCode } from '@whiskerhood/shared'
+import { CODE_LIFETIME_MINUTES, codeField } from '@whiskerhood/shared'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSignIn } from '../../hooks/api/use-account'
+import { z } from 'zod'
 import { useAction } from '../../hooks/api/use-action'
 import { useCheckedForm } from '../../hooks/use-form'
 import { describeError } from '../../i18n'
@@ -9,31 +10,37 @@ import { Button } from '../ui/Button'
 import { TextField } from '../ui/TextField'
 import { SignInStep } from './SignInStep'
 
-interface Props {
+const codeForm = z.object({ code: codeField })
+
+interface Props extends PropsWithChildren {
+  title?: string
+  heading?: string
+  /** Where the code went. */
   email: string
-  onNewcomer: (code: string) => void
-  onChangeEmail: () => void
+  /** A rejection shows at the field. */
+  onCode: (code: string) => Promise<unknown>
+  onResend: () => Promise<unknown>
 }
 
-export function CodeStep({ email, onNewcomer, onChangeEmail }: Props) {
+/** Takes a mailed code. Its children are further ways on, such as using another address. */
+export function CodeStep({ title, heading, email, onCode, onResend, children }: Props) {
   const { t } = useTranslation()
-  const signIn = useSignIn()
-  const resend = useAction(() => signIn.requestCode(email), { done: t('signIn.resent') })
-  const form = useCheckedForm(endpoints.verifyCode.input, { email, code: '' })
+  const resend = useAction(onResend, { done: t('signIn.resent') })
+  const form = useCheckedForm(codeForm, { code: '' })
   const { isSubmitting } = form.formState
 
-  const submit = form.handleSubmit(async values => {
+  const submit = form.handleSubmit(async ({ code }) => {
     try {
-      await signIn.withCode(values)
+      await onCode(code)
     } catch (error) {
-      if (hasErrorCode(error, 'profile_required')) onNewcomer(values.code)
-      else form.setError('code', { message: describeError(error) })
+      form.setError('code', { message: describeError(error) })
     }
   })
 
   return (
     <SignInStep
-      heading={t('signIn.codeTitle')}
+      title={title}
+      heading={heading ?? t('signIn.codeTitle')}
       intro={t('signIn.codeIntro', { email, minutes: CODE_LIFETIME_MINUTES })}
       action={{ label: t('signIn.continue'), isBusy: isSubmitting, onPress: submit }}
     >
@@ -56,7 +63,7 @@ export function CodeStep({ email, onNewcomer, onChangeEmail }: Props) {
           isBusy={resend.isBusy}
           onPress={resend.run}
         />
-        <Button variant="link" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+        {children}
       </View>
     </SignInStep>
   )

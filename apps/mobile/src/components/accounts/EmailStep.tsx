@@ -1,50 +1,46 @@
-import { endpoints, hasErrorCode } from '@whiskerhood/shared'
-import KeyRound from 'lucide-react-native/icons/key-round'
+import { emailField } from '@whiskerhood/shared'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSignIn } from '../../hooks/api/use-account'
-import { useAction } from '../../hooks/api/use-action'
+import { z } from 'zod'
 import { useCheckedForm } from '../../hooks/use-form'
 import { describeError } from '../../i18n'
-import { supportsPasskeys } from '../../lib/passkeys'
-import { useSession } from '../../store/session'
-import { Button } from '../ui/Button'
 import { TextField } from '../ui/TextField'
 import { SignInStep } from './SignInStep'
 
-interface Props {
+const emailForm = z.object({ email: emailField })
+
+interface Props extends PropsWithChildren {
+  title?: string
+  heading: string
+  intro: string
+  label: string
   email: string
-  onCodeSent: (email: string) => void
+  /** A rejection shows at the field. */
+  onEmail: (email: string) => Promise<unknown>
 }
 
-export function EmailStep({ email, onCodeSent }: Props) {
+/** Takes the address to send a code to. */
+export function EmailStep({ label, email, onEmail, children, ...wording }: Props) {
   const { t } = useTranslation()
-  const wasRefused = useSession(state => state.wasRefused)
-  const signIn = useSignIn()
-  const passkey = useAction(signIn.withPasskey)
-  const form = useCheckedForm(endpoints.requestCode.input, { email })
+  const form = useCheckedForm(emailForm, { email })
 
   const submit = form.handleSubmit(async values => {
     try {
-      await signIn.requestCode(values.email)
+      await onEmail(values.email)
     } catch (error) {
-      // A code sent a moment ago is as good as a new one.
-      if (!hasErrorCode(error, 'code_just_sent')) {
-        return form.setError('email', { message: describeError(error) })
-      }
+      form.setError('email', { message: describeError(error) })
     }
-    onCodeSent(values.email)
   })
 
   return (
     <SignInStep
-      heading={t('signIn.welcome')}
-      intro={t(wasRefused ? 'signIn.sessionEnded' : 'signIn.intro')}
+      {...wording}
       action={{ label: t('signIn.sendCode'), isBusy: form.formState.isSubmitting, onPress: submit }}
     >
       <TextField
         control={form.control}
         name="email"
-        label={t('signIn.email')}
+        label={label}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -52,15 +48,7 @@ export function EmailStep({ email, onCodeSent }: Props) {
         enterKeyHint="send"
         onSubmitEditing={() => void submit()}
       />
-      {supportsPasskeys() && (
-        <Button
-          variant="link"
-          icon={KeyRound}
-          label={t('signIn.withPasskey')}
-          isBusy={passkey.isBusy}
-          onPress={passkey.run}
-        />
-      )}
+      {children}
     </SignInStep>
   )
 }

@@ -1,9 +1,12 @@
 import { hasErrorCode, MAX_NAME_LENGTH, profileInput } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useSignIn } from '../../hooks/api/use-account'
 import { useCheckedForm } from '../../hooks/use-form'
 import { showError } from '../../store/overlays'
+import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
+import { LegalLinks } from './LegalLinks'
 import { SignInStep } from './SignInStep'
 
 interface Props {
@@ -52,6 +55,12 @@ export function ProfileStep({ email, code, onCodeExpired }: Props) {
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
+      <View>
+        <Text variant="small" color="muted" className="text-center">
+          {t('signIn.agreement')}
+        </Text>
+        <LegalLinks />
+      </View>
     </SignInStep>
   )
 }

@@ -7,15 +7,17 @@ import { Screen } from '../ui/Screen'
 import { Text } from '../ui/Text'
 
 interface Props extends PropsWithChildren {
+  /** For a step that is part of something other than signing in. */
+  title?: string
   heading: string
   intro: string
   action: ButtonProps
 }
 
-export function SignInStep({ heading, intro, action, children }: Props) {
+export function SignInStep({ title, heading, intro, action, children }: Props) {
   const { t } = useTranslation()
   return (
-    <Screen title={t('signIn.title')} isTask scrolls footer={<Button {...action} />}>
+    <Screen title={title ?? t('signIn.title')} isTask scrolls footer={<Button {...action} />}>
       <View className="gap-2 py-4">
         <View className="items-center pb-1">
           <Mark size={72} />

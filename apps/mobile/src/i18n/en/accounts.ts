@@ -18,6 +18,7 @@ export const signIn = {
     'Neighbours see your name and city beside what you post. Your e-mail stays private.',
   displayName: 'Display name',
   city: 'City (optional)',
+  agreement: 'By joining, you agree to follow the community rules.',
   join: 'Join Whiskerhood',
   signedIn: 'Signed in as {{name}}',
   guestTitle: 'Join the neighbourhood',

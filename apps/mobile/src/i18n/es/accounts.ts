@@ -17,6 +17,7 @@ export const signIn = {
   profileIntro: 'Tu nombre y tu ciudad aparecen junto a lo que publicas. Tu correo es privado.',
   displayName: 'Nombre visible',
   city: 'Ciudad (opcional)',
+  agreement: 'Al unirte, aceptas las normas de la comunidad.',
   join: 'Unirme a Whiskerhood',
   signedIn: 'Has entrado como {{name}}',
   guestTitle: 'Únete al vecindario',

@@ -26,6 +26,7 @@ export const keys = {
     open: ['moderation', 'open'],
     suspended: ['moderation', 'suspended'],
   },
+  operator: ['operator'],
   passkeys: ['passkeys'],
   position: ['position'],
   posts: {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 import { languages } from '@whiskerhood/shared'
-import Ban from 'lucide-react-native/icons/ban'
-import CloudUpload from 'lucide-react-native/icons/cloud-upload'
-import KeyRound from 'lucide-react-native/icons/key-round'
-import LogOut from 'lucide-react-native/icons/log-out'
-import Mail from 'lucide-react-native/icons/mail'
+import Bell from 'lucide-react-native/icons/bell'
 import { useTranslation } from 'react-i18next'
+import { version } from '../../../package.json'
+import { AboutRows } from '../../components/settings/AboutRows'
+import { AccountRows } from '../../components/settings/AccountRows'
+import { LeavingRows } from '../../components/settings/LeavingRows'
 import { Row, RowGroup } from '../../components/ui/Row'
 import { Screen } from '../../components/ui/Screen'
 import { Section } from '../../components/ui/Section'
 import { Segmented } from '../../components/ui/Segmented'
-import { useSignOut } from '../../hooks/api/use-account'
+import { Text } from '../../components/ui/Text'
 import { chooseLanguage, useLanguage } from '../../hooks/use-language'
 import { useMember } from '../../store/session'
 import { useSettings } from '../../store/settings'
@@ -22,7 +22,6 @@ export function SettingsScreen() {
   const member = useMember()
   const theme = useSettings(state => state.theme)
   const language = useLanguage()
-  const signOut = useSignOut()
 
   return (
     <Screen title={t('settings.title')} scrolls>
@@ -45,34 +44,28 @@ export function SettingsScreen() {
         />
       </Section>
       {member && (
-        <Section title={t('settings.account')}>
-          <RowGroup>
-            <Row icon={Mail} label={t('signIn.email')} detail={member.email} />
-            <Row
-              icon={KeyRound}
-              label={t('passkeys.title')}
-              onPress={() => navigation.navigate('Passkeys')}
-            />
-            <Row
-              icon={Ban}
-              label={t('blocks.title')}
-              onPress={() => navigation.navigate('Blocked')}
-            />
-            <Row
-              icon={CloudUpload}
-              label={t('outbox.title')}
-              onPress={() => navigation.navigate('Unsent')}
-            />
-            <Row
-              icon={LogOut}
-              label={t('settings.signOut')}
-              end={null}
-              isDestructive
-              onPress={async () => (await signOut.run()) && navigation.goBack()}
-            />
-          </RowGroup>
-        </Section>
+        <>
+          <Section title={t('settings.alerts')}>
+            <RowGroup>
+              <Row
+                icon={Bell}
+                label={t('notifications.title')}
+                onPress={() => navigation.navigate('Notifications')}
+              />
+            </RowGroup>
+          </Section>
+          <Section title={t('settings.account')}>
+            <AccountRows email={member.email} />
+          </Section>
+        </>
       )}
+      <Section title={t('settings.about')}>
+        <AboutRows />
+      </Section>
+      {member && <LeavingRows />}
+      <Text variant="caption" color="muted" className="text-center">
+        {t('settings.version', { version })}
+      </Text>
     </Screen>
   )
 }

@@ -39,6 +39,26 @@ export const accountErrors = {
     en: 'That address does not accept mail. Check its spelling.',
     es: 'Esa dirección no acepta correo. Comprueba que esté bien escrita.',
   },
+  recent_sign_in_required: {
+    status: 403,
+    en: 'Too long has passed since you signed in. Start again.',
+    es: 'Ha pasado demasiado tiempo desde que iniciaste sesión. Empieza de nuevo.',
+  },
+  email_unchanged: {
+    status: 422,
+    en: 'That is the address you already use.',
+    es: 'Esa es la dirección que ya usas.',
+  },
+  email_taken: {
+    status: 409,
+    en: 'That address already has an account. Use another one.',
+    es: 'Esa dirección ya tiene una cuenta. Usa otra.',
+  },
+  no_account: {
+    status: 404,
+    en: 'No account uses this address, so there is nothing to delete.',
+    es: 'Ninguna cuenta usa esta dirección, así que no hay nada que eliminar.',
+  },
   passkey_refused: {
     status: 400,
     en: 'That passkey did not work. Try again, or use your e-mail.',
