@@ -4,6 +4,8 @@ CREATE TABLE report_cases (
   target_type text NOT NULL,
   target_id uuid NOT NULL,
   author_id uuid REFERENCES members ON DELETE CASCADE,
+  -- Set, in place of the author, if they deleted their account while it was open.
+  author_left_at timestamptz(3),
   -- Set while it waits for a moderator.
   opened_at timestamptz(3),
   hidden_at timestamptz(3),

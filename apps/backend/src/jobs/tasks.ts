@@ -8,6 +8,7 @@ import { eraseDeletedMessages } from '../services/messages/deletion'
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
 import { clearAbandonedUploads } from '../services/photos/uploads'
+import { clearCasesOfFormerMembers } from '../services/reports/departures'
 import { mailUrgentCase } from '../services/reports/urgent-cases'
 
 type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> }
@@ -23,6 +24,7 @@ export const createTasks = (parts: Parts): Tasks => ({
     await clearExpiredCodes(parts.db)
     await clearExpiredChallenges(parts.db)
     await clearAbandonedUploads(parts.db)
+    await clearCasesOfFormerMembers(parts.db)
     await eraseDeletedMessages(parts.db)
   },
   clearOldAlerts: () => clearOldAlerts(parts.db),

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { addJob } from '../../db/job-queue'
 import type { Parts } from '../../parts'
+import { closeCasesReportedOnlyBy, keepOpenCasesAgainst } from '../reports/departures'
 import { redeemCode } from './codes'
 
 type Wishes = Input<'deleteMe'>
@@ -18,6 +19,8 @@ async function closeAccount(tx: Queries, id: string, _wishes: Wishes): Promise<v
     WITH unused AS (DELETE FROM photos WHERE owner_id = ${id} AND NOT attached)
     UPDATE photo_uses SET hidden = true
     WHERE photo_id IN (SELECT id FROM photos WHERE owner_id = ${id})`)
+  await keepOpenCasesAgainst(tx, id)
+  await closeCasesReportedOnlyBy(tx, id)
   await addJob(tx, 'purgeAccount', { id })
 }
 

@@ -2,7 +2,7 @@ import type { ToggleWish } from '../alerts/toggles'
 import { defineWrite } from '../outbox/write'
 import type { WriteContext } from './context'
 
-export const createAlertWrites = ({ alertToggles }: WriteContext) => ({
+export const createAlertWrites = ({ alertToggles }: Pick<WriteContext, 'alertToggles'>) => ({
   alertToggle: defineWrite<ToggleWish>({
     label: 'notifications.title',
     isWish: true,
