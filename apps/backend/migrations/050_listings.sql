@@ -32,6 +32,7 @@ CREATE TABLE listings (
   traits tsvector GENERATED ALWAYS AS (
     array_to_tsvector(array_remove(ARRAY[kind, status, coat, sex], NULL) || good_with || breed_terms)
   ) STORED,
+  corrections int NOT NULL DEFAULT 0,
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   created_epoch float8 GENERATED ALWAYS AS (date_part('epoch', created_at - to_timestamp(0))) STORED,

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import Constants from 'expo-constants'
 import * as SecureStore from 'expo-secure-store'
 import { cssInterop } from 'nativewind'
-import { Appearance, BackHandler, Platform } from 'react-native'
+import { Appearance, BackHandler, Platform, Share } from 'react-native'
 import type { Device } from '../src/device/device'
 import { DatePicker } from './DatePicker'
 import { GoogleMap } from './GoogleMap'
@@ -26,6 +26,8 @@ export const phone: Device = {
   locator,
   photoFiles,
   push,
+  // Android ignores `url`, so a link goes inside the message.
+  share: message => Share.share({ message }),
   setSystemTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   interceptBack(onBack) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

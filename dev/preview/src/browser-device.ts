@@ -25,6 +25,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
   locator,
   photoFiles: await openPhotoFiles(),
   push: globalThis.whiskerhoodPush ?? createInAppPush(),
+  share: text => Promise.resolve(alert(`A phone opens its share sheet with:\n\n${text}`)),
   setSystemTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme
   },

@@ -1,5 +1,6 @@
 export * from './contracts/account-changes'
 export * from './contracts/accounts'
+export * from './contracts/alert-areas'
 export * from './contracts/alert-kinds'
 export * from './contracts/alert-toggles'
 export * from './contracts/alerts'

@@ -11,6 +11,7 @@ export interface JobPayloads {
   mailUrgentCase: { caseId: string; moderatorId: string }
   purgeAccount: { id: string }
   removePhotoFiles: { id: string }
+  spreadListing: { id: string }
 }
 
 /** Call it in the transaction that causes the job, so that both happen or neither does. */

@@ -4,6 +4,7 @@ import { clearExpiredCodes } from '../services/accounts/codes'
 import { purgeAccount } from '../services/accounts/deletion'
 import { clearOldAlerts } from '../services/alerts/activity'
 import { mailAlert } from '../services/alerts/mail-alert'
+import { spreadListing } from '../services/listings/spreading'
 import { eraseDeletedMessages } from '../services/messages/deletion'
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
@@ -32,4 +33,5 @@ export const createTasks = (parts: Parts): Tasks => ({
   mailUrgentCase: payload => mailUrgentCase(parts, payload),
   purgeAccount: ({ id }) => purgeAccount(parts.db, id),
   removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
+  spreadListing: ({ id }) => spreadListing(parts.db, id),
 })

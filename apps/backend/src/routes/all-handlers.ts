@@ -2,6 +2,7 @@ import type { Endpoints } from '@whiskerhood/shared'
 import type { Parts } from '../parts'
 import { createAccountChangeRoutes } from './account-change-routes'
 import { createAccountRoutes } from './account-routes'
+import { createAlertAreaRoutes } from './alert-area-routes'
 import { createAlertRoutes } from './alert-routes'
 import { createCommentRoutes } from './comment-routes'
 import type { Handlers } from './handlers'
@@ -19,6 +20,7 @@ import { createSearchRoutes } from './search-routes'
 export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountChangeRoutes(parts),
   ...createAccountRoutes(parts),
+  ...createAlertAreaRoutes(parts),
   ...createAlertRoutes(parts),
   ...createCommentRoutes(parts),
   ...createListingRoutes(parts),

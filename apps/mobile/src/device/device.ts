@@ -19,6 +19,8 @@ export interface Device {
   locator: Locator
   photoFiles: PhotoFiles
   push: PushChannel
+  /** Opens the system's share sheet. */
+  share: (text: string) => Promise<unknown>
   /** Makes the keyboard, pickers and other parts that the system draws follow the app's theme. */
   setSystemTheme: (theme: ThemeChoice) => void
   /** Takes over Android's back button until the returned function is called. */

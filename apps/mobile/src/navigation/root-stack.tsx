@@ -5,6 +5,12 @@ import { DeleteAccountScreen } from '../screens/accounts/DeleteAccountScreen'
 import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
+import { AlertAreaScreen } from '../screens/listings/AlertAreaScreen'
+import { EditListingScreen } from '../screens/listings/EditListingScreen'
+import { ListingFormScreen } from '../screens/listings/ListingFormScreen'
+import { ListingScreen } from '../screens/listings/ListingScreen'
+import { MyListingsScreen } from '../screens/listings/MyListingsScreen'
+import { SavedListingsScreen } from '../screens/listings/SavedListingsScreen'
 import { CaseScreen } from '../screens/moderation/CaseScreen'
 import { HiddenItemsScreen } from '../screens/moderation/HiddenItemsScreen'
 import { ModerationLogScreen } from '../screens/moderation/ModerationLogScreen'
@@ -46,6 +52,8 @@ export const rootStack = createNativeStackNavigator({
   screens: {
     Tabs: tabs,
     City: { screen: CityScreen, options: rising },
+    Listing: { screen: ListingScreen, linking: 'listings/:id' },
+    ListingForm: { screen: ListingFormScreen, linking: 'publish/:kind', options: rising },
     Pin: { screen: PinScreen, options: rising },
     Consultations: { screen: ConsultationsScreen, linking: 'settings/consultations' },
     Credits: { screen: CreditsScreen, linking: 'settings/credits' },
@@ -59,19 +67,23 @@ export const rootStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <MembersOnly>{children}</MembersOnly>,
       screens: {
         Activity: { screen: ActivityScreen, linking: 'activity' },
+        AlertArea: { screen: AlertAreaScreen, linking: 'settings/alert-area', options: rising },
         Blocked: { screen: BlockedScreen, linking: 'settings/blocked' },
         ChangeEmail: { screen: ChangeEmailScreen, linking: 'settings/email', options: rising },
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
         DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
         EditComment: { screen: EditCommentScreen, options: rising },
+        EditListing: { screen: EditListingScreen, linking: 'listings/:id/edit', options: rising },
         EditPost: { screen: EditPostScreen, options: rising },
         EditProfile: { screen: EditProfileScreen, linking: 'profile/edit', options: rising },
         Followers: { screen: FollowersScreen, linking: 'members/:id/followers' },
         Following: { screen: FollowingScreen, linking: 'members/:id/following' },
         Likes: { screen: LikesScreen, linking: 'posts/:id/likes' },
         Member: { screen: MemberScreen, linking: 'members/:id' },
+        MyListings: { screen: MyListingsScreen, linking: 'profile/listings' },
         Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
         Passkeys: { screen: PasskeysScreen, linking: 'settings/passkeys' },
+        SavedListings: { screen: SavedListingsScreen, linking: 'profile/saved' },
         Search: { screen: SearchScreen, linking: 'search' },
         Suspension: { screen: SuspensionScreen, linking: 'suspension' },
         Unsent: { screen: UnsentScreen, linking: 'unsent' },

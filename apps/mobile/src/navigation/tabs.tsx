@@ -1,13 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import House from 'lucide-react-native/icons/house'
+import MapPin from 'lucide-react-native/icons/map-pin'
 import UserRound from 'lucide-react-native/icons/user-round'
 import { ScreenBoundary } from '../components/ui/ScreenBoundary'
+import { ListingsScreen } from '../screens/listings/ListingsScreen'
 import { FeedScreen } from '../screens/posts/FeedScreen'
 import { ProfileScreen } from '../screens/profile/ProfileScreen'
 import { TabBar, type TabLooks } from './TabBar'
 
 const looks: TabLooks = {
   Feed: { icon: House, label: 'feed.title' },
+  Listings: { icon: MapPin, label: 'listings.tab' },
   Profile: { icon: UserRound, label: 'profile.title' },
 }
 
@@ -17,6 +20,7 @@ export const tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Feed: { screen: FeedScreen, linking: '' },
+    Listings: { screen: ListingsScreen, linking: 'listings' },
     Profile: { screen: ProfileScreen, linking: 'profile' },
   },
 })

@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import { accountChangeEndpoints } from './account-changes'
 import { accountEndpoints } from './accounts'
+import { alertAreaEndpoints } from './alert-areas'
 import { alertToggleEndpoints } from './alert-toggles'
 import { alertEndpoints } from './alerts'
 import { commentEndpoints } from './comments'
@@ -20,6 +21,7 @@ import { searchEndpoints } from './search'
 export const endpoints = {
   ...accountChangeEndpoints,
   ...accountEndpoints,
+  ...alertAreaEndpoints,
   ...alertEndpoints,
   ...alertToggleEndpoints,
   ...commentEndpoints,

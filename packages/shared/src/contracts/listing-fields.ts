@@ -7,11 +7,12 @@ import {
   listingKinds,
   listingStatuses,
 } from '../rules/listings'
+import { cleanPhone, isPhoneNumber } from '../rules/phone'
 import { ageMonthsField, breedField, MAX_CAT_NAME_LENGTH, sexField } from './cat-fields'
 import { pastDayField } from './day-fields'
 import { idField, lineField, optionalText, textField } from './fields'
 import { pageInput } from './paging'
-import { phoneExplanation, phoneField } from './phone'
+import { phoneExplanation } from './phone'
 import { photosField } from './photos'
 import { areaInput, pointInput } from './places'
 import { explain, requiredExplanation } from './validation'
@@ -31,7 +32,11 @@ export const listingBasics = z
     description: textField({ min: 1, max: MAX_LISTING_LENGTH }),
     areaLabel: areaLabelField,
     contactMode: z.enum(contactModes),
-    phone: phoneField,
+    phone: z
+      .string()
+      .overwrite(cleanPhone)
+      .nullish()
+      .meta({ description: 'Ignored unless `contactMode` is `phone`.' }),
     name: optionalText(lineField({ max: MAX_CAT_NAME_LENGTH })).default(null),
     breed: breedField.default(null),
     coat: orUnknown(z.enum(coats)),
@@ -44,11 +49,15 @@ export const listingBasics = z
       .overwrite(given => companions.filter(each => given.includes(each)))
       .default([]),
   })
-  .refine(({ contactMode, phone }) => contactMode !== 'phone' || phone, {
-    ...explain(phoneExplanation, ['phone']),
-    // Also while other fields are wrong, so that a form shows all of its faults at once.
-    when: () => true,
-  })
+  .refine(
+    ({ contactMode, phone }) =>
+      contactMode !== 'phone' || (typeof phone === 'string' && isPhoneNumber(phone)),
+    {
+      ...explain(phoneExplanation, ['phone']),
+      // Also while other fields are wrong, so that a form shows all of its faults at once.
+      when: () => true,
+    }
+  )
 
 export const listingInput = listingBasics
   .safeExtend({

@@ -5,6 +5,7 @@ import {
   careFacts,
   type CareFact,
   type Companion,
+  type ListingEnding,
   type ListingKind,
   type ListingStatus,
 } from './listings'
@@ -31,9 +32,13 @@ const openNames: Record<ListingKind, Translated> = {
 /** A stray was "found" from the start, so its ending needs other words. */
 const ownerFound: Translated = { en: 'Owner found', es: 'Ya en casa' }
 
+interface Standing {
+  kind: ListingKind
+  status: ListingStatus
+}
+
 /** How a listing stands, as in "Needs a home" or "Adopted". */
-export function listingStatusName(listing: { kind: ListingKind; status: ListingStatus }) {
-  const { kind, status } = listing
+export function listingStatusName({ kind, status }: Standing): Translated {
   if (status === 'open') return openNames[kind]
   return kind === 'stray' && status === 'found' ? ownerFound : listingStatusNames[status]
 }
@@ -85,4 +90,21 @@ export function listingFacts(cat: CatFacts, language: Language) {
     ...fact('breed', breed && describeBreed(breed)[language]),
     ...fact('goodWith', goodWith.map(each => companionNames[each][language]).join(' · ')),
   ]
+}
+
+const headlines: Record<ListingKind | ListingEnding, Translated> = {
+  adoption: { en: 'Cat for adoption near', es: 'Gato en adopción cerca de' },
+  missing: { en: 'Missing cat near', es: 'Gato perdido cerca de' },
+  stray: { en: 'Cat found near', es: 'Gato encontrado cerca de' },
+  adopted: { en: 'Cat adopted near', es: 'Gato adoptado cerca de' },
+  found: { en: 'Cat home again near', es: 'Gato de vuelta en casa cerca de' },
+  closed: { en: 'Listing closed near', es: 'Anuncio cerrado cerca de' },
+}
+
+/** One line of news, as in "Missing cat near Southville: Biscuit". */
+export function listingHeadline(listing: Standing & { name: string | null; areaLabel: string }) {
+  const { kind, status, name, areaLabel } = listing
+  const { en, es } = headlines[status === 'open' ? kind : status]
+  const subject = name ? `${areaLabel}: ${name}` : areaLabel
+  return { en: `${en} ${subject}`, es: `${es} ${subject}` }
 }

@@ -1,10 +1,15 @@
 import { ApiError, statusesOf, type Input } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Database, Queries } from '../../db/database'
+import { raiseAlert } from '../alerts/raise'
 import { requireAuthor } from '../authorship'
 import { erasedContent, storedContent } from './content'
 import { getListing } from './listings'
 import { lockOwnListing } from './ownership'
+
+/** The members who want to know how a listing ends. */
+const followersOf = (id: string) =>
+  sql`SELECT member_id FROM saved_listings WHERE listing_id = ${id}`
 
 export const setListingStatus = (
   db: Database,
@@ -17,6 +22,12 @@ export const setListingStatus = (
     if (before.status !== status) {
       if (before.status !== 'open') throw new ApiError('listing_ended')
       await tx.run(sql`UPDATE listings SET status = ${status}, ended_at = now() WHERE id = ${id}`)
+      await raiseAlert(tx, {
+        kind: 'listingEnded',
+        to: followersOf(id),
+        subjectId: id,
+        actorId: authorId,
+      })
     }
     return getListing(tx, authorId, id)
   })

@@ -1,12 +1,16 @@
 import { ApiError, type Input, type Listing } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Database, Queries } from '../../db/database'
+import { addJob } from '../../db/job-queue'
 import type { Parts } from '../../parts'
 import { setPhotos } from '../photos/attachments'
 import { createOnce } from '../safe-repeats'
 import { storedContent } from './content'
 import { getListing } from './listings'
 import { lockOwnListing } from './ownership'
+
+/** Enough to put a mistake right, and too few to drag one pin from town to town. */
+const CORRECTIONS_SPREAD = 3
 
 async function insertListing(tx: Queries, authorId: string, input: Input<'createListing'>) {
   const { id, kind, catId, relistedFromId, photos } = input
@@ -22,6 +26,7 @@ async function insertListing(tx: Queries, authorId: string, input: Input<'create
     ON CONFLICT (id) DO NOTHING`)
   if (!inserted) return undefined
   await setPhotos(tx, { table: 'listings', id, authorId }, photos)
+  await addJob(tx, 'spreadListing', { id })
   return getListing(tx, authorId, id)
 }
 
@@ -50,6 +55,14 @@ export function createListing(
   return createOnce(db, { table: 'listings', id, authorId, insert, read })
 }
 
+/** Another place, coat or day can mean other neighbours and other matches. */
+async function spreadCorrection(tx: Queries, id: string): Promise<void> {
+  const isAllowed = await tx.run(sql`
+    UPDATE listings SET corrections = corrections + 1
+    WHERE id = ${id} AND corrections < ${CORRECTIONS_SPREAD}`)
+  if (isAllowed) await addJob(tx, 'spreadListing', { id })
+}
+
 export const editListing = (db: Database, authorId: string, input: Input<'editListing'>) =>
   db.transaction(async tx => {
     const { id } = input
@@ -58,7 +71,12 @@ export const editListing = (db: Database, authorId: string, input: Input<'editLi
     if (status !== 'open') throw new ApiError('listing_ended')
 
     const { columns, values } = storedContent(input)
-    await tx.run(sql`UPDATE listings SET (${columns}) = (${values}) WHERE id = ${id}`)
+    const { isCorrection } = await tx.one<{ isCorrection: boolean }>(sql`
+      UPDATE listings l SET (${columns}) = (${values}) FROM listings was
+      WHERE l.id = ${id} AND was.id = l.id
+      RETURNING (l.spot, l.coat, l.last_seen_on)
+        IS DISTINCT FROM (was.spot, was.coat, was.last_seen_on) AS "isCorrection"`)
+    if (isCorrection) await spreadCorrection(tx, id)
     await setPhotos(tx, { table: 'listings', id, authorId }, input.photos)
     return getListing(tx, authorId, id)
   })

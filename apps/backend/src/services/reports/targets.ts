@@ -23,6 +23,12 @@ export interface ReportTarget {
 
 export const reportTargets: Record<ReportTargetType, ReportTarget> = {
   comment: { table: 'comments', text: sql`item.text`, link: sql`'/posts/' || item.post_id` },
+  listing: {
+    table: 'listings',
+    text: sql`concat_ws(E'\\n', item.name, item.breed, item.area_label, item.description, item.phone)`,
+    link: sql`'/listings/' || item.id`,
+    isUrgent: sql`item.kind = 'missing' AND item.status = 'open'`,
+  },
   post: { table: 'posts', text: sql`item.text`, link: sql`'/posts/' || item.id` },
   profile: {
     table: 'members',

@@ -1,19 +1,27 @@
 import type { AlertKind } from '@whiskerhood/shared'
 import type { LucideIcon } from 'lucide-react-native'
+import Bookmark from 'lucide-react-native/icons/bookmark'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import HouseHeart from 'lucide-react-native/icons/house-heart'
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import MessageSquare from 'lucide-react-native/icons/message-square'
+import PawPrint from 'lucide-react-native/icons/paw-print'
 import Reply from 'lucide-react-native/icons/reply'
+import Siren from 'lucide-react-native/icons/siren'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import type { Tone } from '../ui/tones'
 
 export const alertLooks: Record<AlertKind, { icon: LucideIcon; tone: Tone }> = {
+  adoptionNearby: { icon: HouseHeart, tone: 'accent' },
   comment: { icon: MessageSquare, tone: 'info' },
   follow: { icon: UserRoundPlus, tone: 'success' },
   hiddenByModerator: { icon: EyeOff, tone: 'danger' },
   hiddenByReports: { icon: EyeOff, tone: 'warning' },
+  listingEnded: { icon: Bookmark, tone: 'success' },
+  listingMatch: { icon: PawPrint, tone: 'warning' },
+  lostCatNearby: { icon: Siren, tone: 'danger' },
   reinstated: { icon: LockOpen, tone: 'success' },
   reply: { icon: Reply, tone: 'info' },
   restored: { icon: Eye, tone: 'success' },

@@ -1,9 +1,6 @@
 import { radiiKm, type RadiusKm } from '@whiskerhood/shared'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useTranslation } from 'react-i18next'
-import { showMenu } from '../../store/overlays'
-import { Chip } from '../ui/Chip'
+import { ChoiceChip } from '../ui/ChoiceChip'
 
 interface Props {
   value: RadiusKm
@@ -12,18 +9,15 @@ interface Props {
 
 export function RadiusChip({ value, onChange }: Props) {
   const { t } = useTranslation()
-  const choices = radiiKm.map(radiusKm => ({
-    label: t('places.within', { value: radiusKm }),
-    icon: radiusKm === value ? CircleCheck : Circle,
-    onPress: () => onChange(radiusKm),
-  }))
   return (
-    <Chip
+    <ChoiceChip
       isOn
-      hasMenu
       label={t('places.km', { value })}
       aria-label={t('places.changeRadius', { value })}
-      onPress={() => showMenu(choices)}
+      options={radiiKm}
+      value={value}
+      labelOf={radiusKm => t('places.within', { value: radiusKm })}
+      onChange={onChange}
     />
   )
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { ShownPost } from '../../hooks/api/use-posts'
 import { useTimeAgo } from '../../hooks/use-time-ago'
+import { ListingCardLink } from '../listings/ListingCardLink'
 import { MemberLine } from '../members/MemberLine'
 import { QueuedStatus } from '../outbox/QueuedStatus'
 import { PhotoGrid } from '../photos/PhotoGrid'
@@ -24,7 +25,7 @@ export const PostCard = memo(function PostCard({ post, onComment }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const timeAgo = useTimeAgo(post.createdAt)
-  const { id, author, text, photos, hidden, editedAt, queued } = post
+  const { id, author, text, photos, listing, hidden, editedAt, queued } = post
   const isOpen = onComment !== undefined
   const open = () => navigation.navigate('Post', { id })
 
@@ -41,6 +42,7 @@ export const PostCard = memo(function PostCard({ post, onComment }: Props) {
           <FoldedText id={id} text={text} onPress={open} />
         )}
         <PhotoGrid photos={photos} />
+        {listing && <ListingCardLink listing={listing} />}
         {queued ? (
           <QueuedStatus queued={queued} />
         ) : (

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Me } from '@whiskerhood/shared'
+import Bookmark from 'lucide-react-native/icons/bookmark'
+import Megaphone from 'lucide-react-native/icons/megaphone'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import UserSearch from 'lucide-react-native/icons/user-search'
 import { useTranslation } from 'react-i18next'
@@ -18,6 +20,16 @@ export function ProfileMenu({ member }: { member: Me }) {
           onPress={() => navigation.navigate('Moderation')}
         />
       )}
+      <Row
+        icon={Megaphone}
+        label={t('myListings.title')}
+        onPress={() => navigation.navigate('MyListings')}
+      />
+      <Row
+        icon={Bookmark}
+        label={t('savedListings.title')}
+        onPress={() => navigation.navigate('SavedListings')}
+      />
       <Row
         icon={UserSearch}
         label={t('search.findPeople')}

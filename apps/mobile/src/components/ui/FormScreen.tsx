@@ -3,9 +3,8 @@ import type { PropsWithChildren } from 'react'
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useLeaveGuard } from '../../hooks/use-leave-guard'
-import { Button } from './Button'
 import { Screen } from './Screen'
-import { Text } from './Text'
+import { SubmitButton } from './SubmitButton'
 
 interface Props<Typed extends FieldValues, Checked> extends PropsWithChildren {
   title: string
@@ -23,7 +22,7 @@ export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Type
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { title, form, submitLabel, onSave, onSaved = () => navigation.goBack() } = props
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control })
+  const { isDirty } = useFormState({ control: form.control })
   const markSaved = useLeaveGuard(isDirty, { onDiscard: props.onDiscard })
 
   const save = form.handleSubmit(async values => {
@@ -32,16 +31,8 @@ export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Type
     onSaved()
   })
 
-  // The field at fault may have scrolled out of view.
   const footer = (
-    <>
-      {Object.keys(errors).length > 0 && (
-        <Text variant="small" color="danger" className="pb-2 text-center">
-          {t('common.checkFields')}
-        </Text>
-      )}
-      <Button label={submitLabel ?? t('common.save')} isBusy={isSubmitting} onPress={save} />
-    </>
+    <SubmitButton control={form.control} label={submitLabel ?? t('common.save')} onPress={save} />
   )
 
   return (

@@ -13,6 +13,7 @@ interface Props {
   /** How many things are waiting behind it. Say so in the label too. */
   count?: number
   isDisabled?: boolean
+  isFilled?: boolean
   className?: string
 }
 
@@ -23,6 +24,7 @@ export const IconButton = ({
   color,
   count = 0,
   isDisabled,
+  isFilled,
   className,
 }: Props) => (
   <Pressable
@@ -36,7 +38,7 @@ export const IconButton = ({
       className
     )}
   >
-    <Icon of={icon} size={22} color={color} />
+    <Icon of={icon} size={22} color={color} isFilled={isFilled} />
     <CountBadge count={count} className="absolute right-0.5 top-1" />
   </Pressable>
 )

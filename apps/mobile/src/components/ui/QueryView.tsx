@@ -11,13 +11,14 @@ export const shownData = <Data,>({ data, error }: UseQueryResult<Data>) =>
 interface Props<Data> {
   query: UseQueryResult<Data>
   bones: ReactNode
-  children: (data: Data) => ReactNode
+  /** Left out by a screen that is framed anew once it has the data. */
+  children?: (data: Data) => ReactNode
 }
 
 /** The loading and error states of one thing from the server. */
 export function QueryView<Data>({ query, bones, children }: Props<Data>) {
   const data = shownData(query)
-  if (data !== undefined) return children(data)
+  if (data !== undefined) return children?.(data)
   if (query.error && !query.isFetching) {
     return <ErrorState error={query.error} onRetry={query.refetch} />
   }

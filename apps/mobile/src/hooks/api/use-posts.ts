@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import { lightTap } from '../../lib/haptics'
+import type { ShownCard } from '../../lib/listings/card'
 import type { AnyPhoto } from '../../lib/photos/local-photos'
 import { removeFromLists, replaceInLists } from '../../lib/queries/cache'
 import { keys } from '../../lib/queries/keys'
@@ -37,7 +38,11 @@ export function usePost(id: string) {
 export const useMemberPosts = (id: string) =>
   usePagedQuery(keys.posts.by(id), cursor => api.listMemberPosts({ id, cursor }))
 
-export type ShownPost = Omit<Post, 'photos'> & { photos: AnyPhoto[]; queued?: QueuedWrite }
+export type ShownPost = Omit<Post, 'photos' | 'listing'> & {
+  photos: AnyPhoto[]
+  listing: ShownCard | null
+  queued?: QueuedWrite
+}
 
 const untouched = { likeCount: 0, liked: false, commentCount: 0, followingAuthor: false }
 
@@ -45,10 +50,7 @@ const untouched = { likeCount: 0, liked: false, commentCount: 0, followingAuthor
 export function useWithUnsentPosts(list: PagedQuery<Post>): PagedQuery<ShownPost> {
   const unsent = useUnsentRows(useQueued('post'), list.items)
   const items = useMemo(
-    () => [
-      ...unsent.map(post => ({ listing: null, ...post, ...untouched })).reverse(),
-      ...list.items,
-    ],
+    () => [...unsent.map(post => ({ ...post, ...untouched })).reverse(), ...list.items],
     [unsent, list.items]
   )
   return { ...list, items }

@@ -2,6 +2,7 @@ import type { FeedScope } from '@whiskerhood/shared'
 
 /** Every query key. Those that share a prefix hold data of one shape, and are changed together. */
 export const keys = {
+  alertArea: ['alert-area'],
   alerts: {
     list: ['alerts', 'list'],
     unread: ['alerts', 'unread'],
@@ -9,6 +10,18 @@ export const keys = {
   comments: {
     all: ['comments'],
     of: (postId: string) => ['comments', postId],
+  },
+  listings: {
+    all: ['listings'],
+    lists: ['listings', 'list'],
+    matches: (id: string) => ['listings', 'list', 'matches', id],
+    mine: ['listings', 'list', 'mine'],
+    nearby: (search: object) => ['listings', 'list', 'nearby', search],
+    saved: ['listings', 'list', 'saved'],
+    maps: ['listings', 'map'],
+    map: (search: object) => ['listings', 'map', search],
+    detail: (id: string) => ['listings', 'detail', id],
+    toEdit: (id: string) => ['listings', 'to-edit', id],
   },
   me: ['me'],
   members: {

@@ -1,11 +1,13 @@
 import type { Write, WritesOf } from '../outbox/write'
 import { createAlertWrites } from './alert-writes'
 import type { WriteContext } from './context'
+import { createListingWrites } from './listing-writes'
 import { createMemberWrites } from './member-writes'
 import { createPostWrites } from './post-writes'
 
 const allWrites = (context: WriteContext) => ({
   ...createAlertWrites(context),
+  ...createListingWrites(context),
   ...createMemberWrites(context),
   ...createPostWrites(context),
 })

@@ -1,17 +1,20 @@
 import type { Comment } from '@whiskerhood/shared'
+import type { ShownCard } from '../listings/card'
 import { defineWrite } from '../outbox/write'
 import type { AnyPhoto } from '../photos/local-photos'
 import { addComment, addPost, changePost, withLike } from '../queries/post-cache'
 import type { WriteContext } from './context'
 
 export const createPostWrites = ({ api, photos }: WriteContext) => ({
-  post: defineWrite<{ id: string; text: string; photos: AnyPhoto[] }>({
+  post: defineWrite<{ id: string; text: string; photos: AnyPhoto[]; listing: ShownCard | null }>({
     label: 'posts.title',
     text: post => post.text,
     lane: post => `post/${post.id}`,
-    async send(post) {
+    async send({ listing, ...post }) {
       addPost(
-        await photos.withUploads(post.photos, ids => api.createPost({ ...post, photos: ids }))
+        await photos.withUploads(post.photos, ids =>
+          api.createPost({ ...post, photos: ids, listingId: listing?.id })
+        )
       )
     },
     release: post => photos.release(post.photos),

@@ -1,8 +1,10 @@
 import type { AlertKindRules } from './kind'
+import { listingAlertKinds } from './listings'
 import { moderationAlertKinds } from './moderation'
 import { socialAlertKinds } from './social'
 
 const kinds = {
+  ...listingAlertKinds,
   ...moderationAlertKinds,
   ...socialAlertKinds,
 }

@@ -1,9 +1,11 @@
 import type { AlertKind } from '@whiskerhood/shared'
+import { listingAlertSources } from './listings'
 import { moderationAlertSources } from './moderation'
 import { socialAlertSources } from './social'
 import type { AlertSources } from './source'
 
 export const alertSources: AlertSources<AlertKind> = {
+  ...listingAlertSources,
   ...moderationAlertSources,
   ...socialAlertSources,
 }

@@ -1,0 +1,12 @@
+import type { Listing } from '@whiskerhood/shared'
+import { View } from 'react-native'
+import { Button } from '../../ui/Button'
+import { useContact } from './use-contact'
+
+/** What someone else can do about an open listing. */
+export function VisitorActions({ listing }: { listing: Listing }) {
+  const { call } = useContact(listing)
+  return (
+    <View className="flex-row gap-2.5">{call && <Button className="flex-auto" {...call} />}</View>
+  )
+}

@@ -1,0 +1,14 @@
+import { View } from 'react-native'
+import { Button } from '../../ui/Button'
+import { useAuthorActions, type OwnListing } from './use-author-actions'
+
+export function AuthorActions({ listing }: { listing: OwnListing }) {
+  const { edit, succeed, listAgain, isBusy } = useAuthorActions(listing)
+  if (listing.status !== 'open') return <Button variant="outline" isBusy={isBusy} {...listAgain} />
+  return (
+    <View className="flex-row gap-2.5">
+      <Button variant="outline" {...edit} />
+      <Button className="flex-1" isBusy={isBusy} {...succeed} />
+    </View>
+  )
+}

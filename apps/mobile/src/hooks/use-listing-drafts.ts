@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ListingKind } from '@whiskerhood/shared'
+import { useStore } from 'zustand'
+import { i18n } from '../i18n'
+import { emptyDraft, isWorthKeeping, type ListingDraft } from '../lib/listings/form'
+import { isLocal } from '../lib/photos/local-photos'
+import { confirm } from '../store/overlays'
+import { currentAccount, useAccount } from '../store/session'
+import { saveDraft } from './use-draft'
+
+const PREFIX = 'listing/'
+
+/** There is one draft of each kind, and one more for each cat or listing that was copied from. */
+export interface DraftName {
+  kind: ListingKind
+  copyOf?: string
+}
+
+export const draftKeyOf = ({ kind, copyOf = '' }: DraftName) => `${PREFIX}${kind}/${copyOf}`
+
+const readListingDraft = (name: DraftName) =>
+  currentAccount().drafts.store.getState()[draftKeyOf(name)] as ListingDraft | undefined
+
+export function hasListingDraft(name: DraftName): boolean {
+  const draft = readListingDraft(name)
+  return draft !== undefined && isWorthKeeping(draft)
+}
+
+export function discardListingDraft(name: DraftName): void {
+  void currentAccount().photos.release(readListingDraft(name)?.photos ?? [])
+  saveDraft(draftKeyOf(name), undefined)
+}
+
+export async function confirmDiscardingDraft(name: DraftName): Promise<boolean> {
+  const isSure = await confirm({
+    title: i18n.t('listingForm.discardTitle'),
+    body: i18n.t('listingForm.discardBody'),
+    confirmLabel: i18n.t('common.discard'),
+    isDestructive: true,
+  })
+  if (isSure) discardListingDraft(name)
+  return isSure
+}
+
+/** The server removes a deleted listing's photos, so a draft copied from it must let go of them. */
+export function dropCopiedPhotos(name: DraftName): void {
+  const draft = readListingDraft(name)
+  if (draft) saveDraft(draftKeyOf(name), { ...draft, photos: draft.photos.filter(isLocal) })
+}
+
+export function useListingDrafts() {
+  const drafts = useStore(useAccount().drafts.store)
+  return Object.entries(drafts).flatMap(([key, value]) => {
+    const draft = key.startsWith(PREFIX) && (value as ListingDraft | undefined)
+    if (!draft || !isWorthKeeping(draft)) return []
+    return { key, draft, name: { kind: draft.kind, copyOf: key.split('/')[2] } }
+  })
+}
+
+/** Opens the form on a copy of something, or on the draft that was already begun from it. */
+export function useOpenCopy() {
+  const navigation = useNavigation()
+  return async (
+    name: DraftName,
+    copy: () => Partial<ListingDraft> | Promise<Partial<ListingDraft>>
+  ) => {
+    if (!hasListingDraft(name)) {
+      discardListingDraft(name)
+      const empty = emptyDraft(name.kind)
+      saveDraft(draftKeyOf(name), { ...empty, ...(await copy()) })
+    }
+    navigation.navigate('ListingForm', name)
+  }
+}

@@ -1,0 +1,177 @@
+export const listings = {
+  title: 'Adopción y perdidos',
+  tab: 'Anuncios',
+  one: 'Anuncio',
+  segments: { adoption: 'Adopción', missing: 'Perdidos' },
+  whyPlace: 'Usamos un lugar para mostrarte los gatos cercanos y a qué distancia está cada uno.',
+  showMap: 'Ver el mapa',
+  showList: 'Ver la lista',
+  add: 'Añadir un anuncio',
+  new: 'Publicar un anuncio',
+  none: {
+    adoption: {
+      title: 'Ningún gato en adopción a {{value}} km',
+      body: 'Puede que el tuyo te espere un poco más lejos.',
+    },
+    missing: {
+      title: 'Ningún gato perdido a {{value}} km',
+      body: 'Nadie ha avisado aquí de un gato perdido o encontrado.',
+    },
+    filtered: {
+      title: 'Sin resultados a {{value}} km',
+      body: 'Ningún anuncio de la zona cumple todos tus filtros.',
+    },
+  },
+  widen: 'Buscar hasta {{value}} km',
+  nearestShown: 'El mapa muestra los {{value}} más cercanos.',
+  missingFor_zero: 'Perdido desde hoy',
+  missingFor_one: 'Perdido desde ayer',
+  missingFor_other: 'Perdido hace {{count}} días',
+  goodWith: { children: 'Bien con niños', cats: 'Bien con gatos', dogs: 'Bien con perros' },
+  where: {
+    adoption: 'Cerca de {{area}}',
+    missing: 'Visto por última vez cerca de {{area}}',
+    stray: 'Encontrado cerca de {{area}}',
+  },
+  approximate: 'Zona aproximada, de unos 500 m',
+  save: 'Guardar: {{name}}',
+  unsave: 'Quitar de Guardados: {{name}}',
+  options: 'Opciones de {{name}}',
+  share: 'Compartir',
+  shareLink: 'Compartir el enlace',
+  shareToFeed: 'Compartir en Inicio',
+  copyLink: 'Copiar el enlace',
+  message: 'Escribir',
+  call: 'Llamar',
+  matches: 'Posibles coincidencias',
+  matchesBody: 'El lugar, el día y el pelaje podrían encajar. Compara las fotos para asegurarte.',
+  noMatches: 'Ninguna por ahora. Te avisaremos en cuanto aparezca una cerca.',
+  ended: {
+    adopted: 'Adoptado el {{date}}. Este gato ya tiene hogar.',
+    found: 'En casa desde el {{date}}. Gracias por estar pendiente.',
+    closed: 'Este anuncio se cerró el {{date}}.',
+  },
+  seeRelisting: 'Ver el nuevo anuncio',
+}
+
+export const listingFilters = {
+  more_zero: 'Más',
+  more_one: 'Más · {{count}}',
+  more_other: 'Más · {{count}}',
+  moreTitle: 'Más filtros',
+  status: 'Estado: {{name}}',
+  anyStatus: 'Cualquier estado',
+  orders: { nearest: 'Más cercanos', newest: 'Más recientes' },
+  commonBreeds: 'Razas habituales',
+  typeBreed: 'O escribe cualquier raza',
+  words: 'Palabras',
+  wordsExample: 'Un nombre, o «collar rojo»',
+  ages: { kitten: 'Menos de 1 año', young: '1–2 años', adult: '3–9 años', senior: '10 o más' },
+  apply: 'Ver gatos',
+  clear: 'Quitar',
+  clearAll: 'Quitar los filtros',
+}
+
+export const listingForm = {
+  adoption: {
+    title: 'Dar un gato en adopción',
+    example: '¿Cómo es y qué tipo de hogar le iría bien?',
+    pin: '¿Dónde está el gato?',
+  },
+  missing: {
+    title: 'He perdido un gato',
+    example: 'Sus marcas, si lleva collar y qué debe hacer quien lo vea',
+    pin: '¿Dónde se le vio por última vez?',
+    day: 'Visto por última vez el',
+  },
+  stray: {
+    title: 'He encontrado un gato',
+    example: '¿Cómo es? Guárdate un detalle que solo su familia pueda saber.',
+    pin: '¿Dónde lo encontraste?',
+    day: 'Encontrado el',
+  },
+  editTitle: 'Editar anuncio',
+  chooseCat: 'Rellenar desde Mis gatos',
+  whichCat: '¿Qué gato?',
+  linkedCat: 'De Mis gatos',
+  unlinkCat: 'Desvincular a {{name}}',
+  reportMissing: 'Se ha perdido',
+  photos: 'Fotos',
+  name: 'Nombre (opcional)',
+  description: 'Descripción',
+  pinHint: 'Los demás solo ven un círculo de unos 500 m, nunca tu marcador.',
+  area: 'Zona',
+  areaHint: 'Un barrio o una localidad. No pongas tu dirección.',
+  contact: '¿Cómo pueden contactarte?',
+  contactModes: { message: 'Mensajes en la app', phone: 'Teléfono' },
+  phone: 'Número de teléfono',
+  phoneHint:
+    'Cualquiera verá este número, también en la web y en los carteles, hasta que el anuncio termine.',
+  optional: 'Sobre el gato (opcional)',
+  coatHint: 'Nos ayuda a cruzar gatos perdidos con gatos encontrados.',
+  moreFacts: 'Sexo, edad, raza y más',
+  publish: 'Publicar',
+  signInAndPublish: 'Iniciar sesión y publicar',
+  saved: 'Anuncio guardado',
+  resumed: 'Esto es un borrador. Comprueba que todo sigue bien antes de publicarlo.',
+  draftKept: 'Sin publicar. Guardamos tu borrador.',
+  discard: 'Descartar borrador',
+  discardTitle: '¿Descartar este borrador?',
+  discardBody: 'Se quitarán su texto y sus fotos del formulario.',
+}
+
+export const myListings = {
+  title: 'Mis anuncios',
+  emptyTitle: 'Aún no has publicado nada',
+  emptyBody: 'Avisa de un gato perdido o encontrado, o búscale un nuevo hogar a uno.',
+  draft: 'Borrador',
+  endings: {
+    adopted: {
+      action: 'Ya tiene hogar',
+      question: '¿Han adoptado a este gato?',
+      done: 'Marcado como adoptado. ¡Gracias!',
+    },
+    found: {
+      action: 'Ya en casa',
+      question: '¿Ha vuelto a casa este gato?',
+      done: 'Ya está en casa. ¡Qué alivio!',
+    },
+    closed: {
+      action: 'Cerrar anuncio',
+      question: '¿Cerrar este anuncio?',
+      done: 'Anuncio cerrado',
+    },
+  },
+  endBody:
+    'El anuncio terminará y dejará de mostrar el teléfono, y avisaremos a quienes lo siguen. No se puede reabrir, pero puedes volver a publicarlo.',
+  listAgain: 'Volver a publicar',
+  delete: 'Eliminar anuncio',
+  deleteTitle: '¿Eliminar este anuncio?',
+  deleteBody: 'Su enlace y el código de sus carteles dejarán de funcionar. No se puede deshacer.',
+  deleted: 'Anuncio eliminado',
+}
+
+export const savedListings = {
+  title: 'Guardados',
+  emptyTitle: 'Aún no has guardado nada',
+  emptyBody: 'Toca el marcapáginas de un anuncio para tenerlo aquí y saber cómo termina.',
+  browse: 'Ver gatos cercanos',
+}
+
+export const alertArea = {
+  title: 'Zona de avisos',
+  about:
+    'Te avisamos una vez de cada anuncio nuevo en esta zona. Los gatos perdidos y encontrados llegan también por correo, para que puedas ayudar a buscar.',
+  offer:
+    '¿Te avisamos si un gato se pierde, aparece o busca hogar a menos de {{value}} km de aquí?',
+  accept: 'Avisadme',
+  decline: 'Ahora no',
+  centre: 'Centro',
+  centreHint: 'Nadie más lo ve, y lo guardamos con una precisión de unos 500 m.',
+  radius: 'Distancia',
+  saved: 'Zona de avisos guardada',
+  remove: 'Quitar mi zona de avisos',
+  removed: 'Zona de avisos eliminada',
+  switchedOff: 'Los avisos de anuncios cercanos están desactivados en tus ajustes.',
+  switchOn: 'Activarlos',
+}

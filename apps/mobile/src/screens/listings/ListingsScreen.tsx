@@ -1,0 +1,61 @@
+import List from 'lucide-react-native/icons/list'
+import MapIcon from 'lucide-react-native/icons/map'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { FilterBar } from '../../components/listings/find/FilterBar'
+import { NearbyList } from '../../components/listings/find/NearbyList'
+import { NearbyMap } from '../../components/listings/find/NearbyMap'
+import { useNewListingMenu } from '../../components/listings/use-new-listing-menu'
+import { PlaceGate } from '../../components/places/PlaceGate'
+import { FloatingButton } from '../../components/ui/FloatingButton'
+import { IconButton } from '../../components/ui/IconButton'
+import { Segmented } from '../../components/ui/Segmented'
+import { TabScreen } from '../../components/ui/TabScreen'
+import { changeBrowsing, useBrowsing } from '../../hooks/use-browsing'
+import { useHasMap, usePlace } from '../../hooks/use-place'
+import { segments } from '../../lib/listings/browsing'
+
+export function ListingsScreen() {
+  const { t } = useTranslation()
+  const { segment, showsMap } = useBrowsing()
+  const hasMap = useHasMap()
+  const hasPlace = usePlace() !== null
+  const chooseKind = useNewListingMenu()
+  const Results = hasMap && showsMap ? NearbyMap : NearbyList
+
+  return (
+    <TabScreen
+      title={t('listings.title')}
+      actions={
+        hasMap &&
+        hasPlace && (
+          <IconButton
+            icon={showsMap ? List : MapIcon}
+            label={t(showsMap ? 'listings.showList' : 'listings.showMap')}
+            onPress={() => changeBrowsing({ showsMap: !showsMap })}
+          />
+        )
+      }
+    >
+      <View className="px-4 pb-1 pt-3">
+        <Segmented
+          label={t('listings.title')}
+          options={segments}
+          value={segment}
+          labelOf={each => t(`listings.segments.${each}`)}
+          onChange={chosen => changeBrowsing({ segment: chosen })}
+        />
+      </View>
+      <PlaceGate why={t('listings.whyPlace')}>
+        {place => (
+          <>
+            <FilterBar />
+            <Results place={place} />
+          </>
+        )}
+      </PlaceGate>
+      <FloatingButton icon={Plus} label={t('listings.add')} onPress={chooseKind} />
+    </TabScreen>
+  )
+}
