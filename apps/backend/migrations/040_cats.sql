@@ -1,5 +1,5 @@
--- A deleted cat or entry keeps its row, emptied: it tells the owner's other phones of the deletion,
--- and stops a late repeat from bringing it back.
+-- A deleted cat keeps its row, emptied: it tells the owner's other phones of the deletion, and
+-- stops a late repeat from bringing it back.
 
 -- The last revision given to any of a member's cats or entries. Every write holds this row's lock
 -- until it commits, so revisions become visible in order.
@@ -19,11 +19,13 @@ CREATE TABLE cats (
   breed text,
   sex text NOT NULL DEFAULT 'unknown' CHECK (sex IN ('f', 'm', 'unknown')),
   is_public boolean NOT NULL DEFAULT true,
+  -- What `sync_photo_uses` reads: a private cat's photo is served to its owner alone.
+  hidden boolean GENERATED ALWAYS AS (NOT is_public) STORED,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   deleted_at timestamptz(3),
   CHECK ((estimated_months IS NULL) = (estimated_on IS NULL))
 );
 CREATE INDEX cats_owner ON cats (owner_id, revision);
 
-CREATE TRIGGER sync_photo_uses AFTER UPDATE OF deleted_at OR DELETE ON cats
+CREATE TRIGGER sync_photo_uses AFTER UPDATE OF is_public, deleted_at OR DELETE ON cats
 FOR EACH ROW EXECUTE FUNCTION sync_photo_uses();

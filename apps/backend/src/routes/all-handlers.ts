@@ -4,6 +4,8 @@ import { createAccountChangeRoutes } from './account-change-routes'
 import { createAccountRoutes } from './account-routes'
 import { createAlertAreaRoutes } from './alert-area-routes'
 import { createAlertRoutes } from './alert-routes'
+import { createCatHealthRoutes } from './cat-health-routes'
+import { createCatRoutes } from './cat-routes'
 import { createCommentRoutes } from './comment-routes'
 import type { Handlers } from './handlers'
 import { createListingRoutes } from './listing-routes'
@@ -22,6 +24,8 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountRoutes(parts),
   ...createAlertAreaRoutes(parts),
   ...createAlertRoutes(parts),
+  ...createCatHealthRoutes(parts),
+  ...createCatRoutes(parts),
   ...createCommentRoutes(parts),
   ...createListingRoutes(parts),
   ...createMemberRoutes(parts),

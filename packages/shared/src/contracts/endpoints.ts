@@ -4,6 +4,8 @@ import { accountEndpoints } from './accounts'
 import { alertAreaEndpoints } from './alert-areas'
 import { alertToggleEndpoints } from './alert-toggles'
 import { alertEndpoints } from './alerts'
+import { catHealthEndpoints } from './cat-health'
+import { catEndpoints } from './cats'
 import { commentEndpoints } from './comments'
 import { conversationEndpoints } from './conversations'
 import { listingEndpoints } from './listings'
@@ -24,6 +26,8 @@ export const endpoints = {
   ...alertAreaEndpoints,
   ...alertEndpoints,
   ...alertToggleEndpoints,
+  ...catEndpoints,
+  ...catHealthEndpoints,
   ...commentEndpoints,
   ...conversationEndpoints,
   ...listingEndpoints,

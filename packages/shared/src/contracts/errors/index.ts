@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { accountErrors } from './accounts'
+import { catErrors } from './cats'
 import { generalErrors } from './general'
 import { listingErrors } from './listings'
 import { messageErrors } from './messages'
@@ -9,6 +10,7 @@ import { photoErrors } from './photos'
 /** Every error code, with its HTTP status and what a person is told in each language. */
 export const errors = {
   ...accountErrors,
+  ...catErrors,
   ...generalErrors,
   ...listingErrors,
   ...messageErrors,
