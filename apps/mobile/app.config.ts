@@ -1,4 +1,4 @@
-import type { ExpoConfig } from 'expo/config'
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins'
 import en from './locales/en.json'
 import { version } from './package.json'
 
@@ -13,7 +13,18 @@ const mapKeys = {
 
 const page = { light: '#FFF9F0', dark: '#0D1117' }
 
-export default {
+/** On Android, AsyncStorage stops at 6 MB unless told otherwise. Years of daily logs take more. */
+const withRoomForRecords: ConfigPlugin = config =>
+  withGradleProperties(config, gradle => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '100'
+    )
+    return gradle
+  })
+
+export default withRoomForRecords({
   name: 'Whiskerhood',
   slug: 'whiskerhood',
   scheme: 'whiskerhood',
@@ -73,4 +84,4 @@ export default {
       { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android },
     ],
   ],
-} satisfies ExpoConfig
+})

@@ -29,3 +29,10 @@ CREATE INDEX cats_owner ON cats (owner_id, revision);
 
 CREATE TRIGGER sync_photo_uses AFTER UPDATE OF is_public, deleted_at OR DELETE ON cats
 FOR EACH ROW EXECUTE FUNCTION sync_photo_uses();
+
+-- The edits already made to a cat or its health, so that a repeat cannot undo a later one.
+CREATE TABLE cat_edits (
+  cat_id uuid NOT NULL REFERENCES cats ON DELETE CASCADE,
+  id uuid NOT NULL,
+  PRIMARY KEY (cat_id, id)
+);

@@ -5,6 +5,9 @@ const kept = (name: string) => new File(Paths.document, name)
 
 export const photoFiles: PhotoFiles = {
   keep: (uri, name) => new File(uri).move(kept(name)),
+  copy: (name, newName) => kept(name).copy(kept(newName)),
+  download: (url, headers, name) =>
+    File.downloadFileAsync(url, kept(name), { headers, idempotent: true }),
   uriOf: name => kept(name).uri,
   formPartOf(name) {
     const file = kept(name)

@@ -12,13 +12,21 @@ export async function openPhotoFiles(): Promise<PhotoFiles> {
     if (saved) load(new URL(request.url).pathname.slice(1), await saved.blob())
   }
 
+  const uriOf = (name: string) => files.get(name)?.uri ?? ''
+
+  async function download(url: string, headers: Record<string, string>, name: string) {
+    const reply = await fetch(url, { headers })
+    if (!reply.ok) throw new Error(`${url} answered ${reply.status}`)
+    const blob = await reply.blob()
+    await folder.put(`/${name}`, new Response(blob))
+    load(name, blob)
+  }
+
   return {
-    async keep(uri, name) {
-      const blob = await (await fetch(uri)).blob()
-      await folder.put(`/${name}`, new Response(blob))
-      load(name, blob)
-    },
-    uriOf: name => files.get(name)?.uri ?? '',
+    keep: (uri, name) => download(uri, {}, name),
+    copy: (name, newName) => download(uriOf(name), {}, newName),
+    download,
+    uriOf,
     formPartOf: name => files.get(name)?.blob,
     remove(name) {
       files.delete(name)

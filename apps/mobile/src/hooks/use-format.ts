@@ -13,13 +13,25 @@ function createFormats(language: Language) {
   const dayAs = (options: Intl.DateTimeFormatOptions) => instantAs({ ...options, timeZone: 'UTC' })
   const utcClock = dayAs({ hour: 'numeric', minute: '2-digit' })
   const numbers = new Intl.NumberFormat(locale)
+  const decimals = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 3,
+  })
+  const weights = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 3,
+  })
   return {
     locale,
     clockTime: (time: ClockTime) => utcClock(`2000-01-01T${time}:00Z`),
     day: dayAs({ day: 'numeric', month: 'short', year: 'numeric' }),
     dayAndMonth: dayAs({ day: 'numeric', month: 'short' }),
+    monthOfDay: dayAs({ month: 'short' }),
+    monthAndYearOfDay: dayAs({ month: 'short', year: 'numeric' }),
     date: instantAs({ day: 'numeric', month: 'short', year: 'numeric' }),
     month: instantAs({ month: 'long', year: 'numeric' }),
+    decimal: (value: number) => decimals.format(value),
+    kilograms: (grams: number) => `${weights.format(grams / 1000)} kg`,
     number: (value: number) => numbers.format(value),
   }
 }

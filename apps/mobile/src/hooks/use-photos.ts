@@ -9,14 +9,16 @@ import { useAccount, useMember } from '../store/session'
 /** Gives the image source of a photo, wherever it is kept. */
 export function usePhotoSource() {
   const { photoFiles } = useDevice()
-  const { authHeaders } = useAccount()
-  return (photo: AnyPhoto, size: 'thumb' | 'display') =>
-    isLocal(photo)
-      ? { uri: photoFiles.uriOf(photo.id) }
-      : {
-          uri: size === 'thumb' ? photo.thumbUrl : photo.url,
-          headers: photo.restricted ? authHeaders : undefined,
-        }
+  const { authHeaders, photoCopies } = useAccount()
+  return (photo: AnyPhoto, size: 'thumb' | 'display') => {
+    if (isLocal(photo)) return { uri: photoFiles.uriOf(photo.id) }
+    const copy = size === 'thumb' && photoCopies.uriOf(photo)
+    if (copy) return { uri: copy }
+    return {
+      uri: size === 'thumb' ? photo.thumbUrl : photo.url,
+      headers: photo.restricted ? authHeaders : undefined,
+    }
+  }
 }
 
 /** Uploads a form's photo while the rest is still being typed. */

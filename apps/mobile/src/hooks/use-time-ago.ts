@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000
 const HOUR = 60
 const DAY = 24 * HOUR
 
-function everyMinute(onTick: () => void) {
+export function everyMinute(onTick: () => void) {
   const timer = setInterval(onTick, MINUTE_MS)
   return () => clearInterval(timer)
 }

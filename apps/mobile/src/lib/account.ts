@@ -6,12 +6,15 @@ import { describeError, i18n } from '../i18n'
 import { showError, showToast } from '../store/overlays'
 import { createNotify, followAlerts } from './alerts/live-alerts'
 import { openAlertToggles } from './alerts/toggles'
+import { openOwnCats } from './cats/own-cats'
+import { openSyncedRecords } from './cats/synced-records'
 import { onResume } from './connection'
 import { openDrafts } from './drafts'
 import { createTransport } from './http'
 import { followSafety } from './live-safety'
 import { openOutbox } from './outbox/outbox'
 import { openLocalPhotos } from './photos/local-photos'
+import { openPhotoCopies } from './photos/photo-copies'
 import { openSavedQueries } from './queries/saved-queries'
 import { openSocket } from './socket'
 import { openStorage } from './storage'
@@ -49,19 +52,30 @@ export async function openAccount(
   if (session)
     for (const name of GUEST_SHELVES) await storage.takeOver(GUEST, name).catch(showError)
 
-  const [alertToggles, drafts, photos, savedQueries] = await Promise.all([
+  const [alertToggles, drafts, photos, photoCopies, savedQueries] = await Promise.all([
     openAlertToggles(storage.shelf('alert-toggles'), api),
     openDrafts(storage.shelf('drafts')),
     openLocalPhotos({ shelf: storage.shelf('photos'), files: photoFiles, api }),
+    openPhotoCopies({ shelf: storage.shelf('photo-copies'), files: photoFiles, authHeaders }),
     openSavedQueries(storage.shelf('queries'), signal),
   ])
+  const catRecords = openSyncedRecords(storage, api)
   const outbox = await openOutbox<Payloads>({
     shelf: storage.shelf('outbox'),
-    writes: createWrites({ alertToggles, api, photos }),
+    writes: createWrites({ alertToggles, api, catRecords, photos }),
     signal,
     onWishRefused: error => showToast(i18n.t('outbox.notSent', { reason: describeError(error) })),
   })
   alertToggles.watch(outbox.store)
+  const cats = openOwnCats({
+    catRecords,
+    outbox: outbox.store,
+    alertToggles,
+    photoCopies,
+    push,
+    shelf: storage.shelf('reminders'),
+    signal,
+  })
   const notify = createNotify(push, alertToggles)
 
   return {
@@ -70,8 +84,10 @@ export async function openAccount(
     socket,
     drafts,
     photos,
+    photoCopies,
     outbox,
     alertToggles,
+    cats,
 
     /** Called once this is the current account. */
     start() {
@@ -80,6 +96,8 @@ export async function openAccount(
       onResume(signal, outbox.sendNow)
       socket.on('connect', outbox.sendNow)
       socket.on('connect', alertToggles.refresh)
+      socket.on('connect', cats.refresh)
+      if (session) cats.start()
       followAlerts(socket, notify)
       followSafety(socket)
       socket.start()
@@ -92,6 +110,7 @@ export async function openAccount(
     async erase() {
       lifetime.abort()
       photos.removeAllFiles()
+      photoCopies.removeAllFiles()
       await Promise.all([
         storage.wipe(),
         push.cancelAll(),

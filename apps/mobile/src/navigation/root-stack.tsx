@@ -5,6 +5,11 @@ import { DeleteAccountScreen } from '../screens/accounts/DeleteAccountScreen'
 import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
+import { CatEditorScreen } from '../screens/cats/CatEditorScreen'
+import { CatHealthScreen } from '../screens/cats/CatHealthScreen'
+import { DailyLogScreen } from '../screens/cats/DailyLogScreen'
+import { VaccinationScreen } from '../screens/cats/VaccinationScreen'
+import { WeightScreen } from '../screens/cats/WeightScreen'
 import { AlertAreaScreen } from '../screens/listings/AlertAreaScreen'
 import { EditListingScreen } from '../screens/listings/EditListingScreen'
 import { ListingFormScreen } from '../screens/listings/ListingFormScreen'
@@ -69,8 +74,11 @@ export const rootStack = createNativeStackNavigator({
         Activity: { screen: ActivityScreen, linking: 'activity' },
         AlertArea: { screen: AlertAreaScreen, linking: 'settings/alert-area', options: rising },
         Blocked: { screen: BlockedScreen, linking: 'settings/blocked' },
+        CatEditor: { screen: CatEditorScreen, linking: 'cats/edit/:id?', options: rising },
+        CatHealth: { screen: CatHealthScreen, linking: 'cats/:id' },
         ChangeEmail: { screen: ChangeEmailScreen, linking: 'settings/email', options: rising },
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
+        DailyLog: { screen: DailyLogScreen, options: rising },
         DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
         EditComment: { screen: EditCommentScreen, options: rising },
         EditListing: { screen: EditListingScreen, linking: 'listings/:id/edit', options: rising },
@@ -87,6 +95,8 @@ export const rootStack = createNativeStackNavigator({
         Search: { screen: SearchScreen, linking: 'search' },
         Suspension: { screen: SuspensionScreen, linking: 'suspension' },
         Unsent: { screen: UnsentScreen, linking: 'unsent' },
+        Vaccination: { screen: VaccinationScreen, options: rising },
+        Weight: { screen: WeightScreen, options: rising },
       },
     },
     Moderators: {

@@ -1,11 +1,15 @@
 import { z } from 'zod'
 import { describeBreed, sexes } from '../rules/cat-facts'
-import { lineField, optionalText } from './fields'
+import { idField, lineField, optionalText } from './fields'
 import { explain } from './validation'
 
 export const MAX_CAT_NAME_LENGTH = 40
 export const MAX_BREED_LENGTH = 60
 export const MAX_AGE_YEARS = 40
+
+export const editIdField = idField.optional().meta({
+  description: 'An id for this edit. Repeating it changes nothing, so it cannot undo a later one.',
+})
 
 export const catNameField = lineField({ min: 1, max: MAX_CAT_NAME_LENGTH })
 

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { levels } from '../rules/daily-logs'
 import type { Day } from '../rules/days'
 import { MAX_GRAMS, MIN_GRAMS, readKilograms } from '../rules/weights'
+import { editIdField } from './cat-fields'
 import { dayField, pastDayField } from './day-fields'
 import type { EndpointGroup } from './endpoint'
 import { idField, instantField, lineField, optionalText, textField } from './fields'
@@ -48,6 +49,7 @@ export const dueAfterGiven = z.refine<{ givenOn?: Day; nextDueOn?: Day | null }>
 )
 
 const entry = z.object({ id: idField, catId: idField })
+const entryEdit = entry.extend({ editId: editIdField })
 const storedEntry = entry.extend({ createdAt: instantField })
 
 export const vaccinationSchema = storedEntry
@@ -105,7 +107,7 @@ export const catHealthEndpoints = {
     method: 'PATCH',
     path: '/cats/:catId/vaccinations/:id',
     access: 'member',
-    input: entry.extend(vaccinationFields.partial().shape).check(dueAfterGiven),
+    input: entryEdit.extend(vaccinationFields.partial().shape).check(dueAfterGiven),
     output: vaccinationSchema,
   },
   deleteVaccination: {
@@ -128,7 +130,7 @@ export const catHealthEndpoints = {
     method: 'PATCH',
     path: '/cats/:catId/weights/:id',
     access: 'member',
-    input: entry.extend(weightFields.partial().shape),
+    input: entryEdit.extend(weightFields.partial().shape),
     output: weightSchema,
   },
   deleteWeight: {
@@ -151,7 +153,7 @@ export const catHealthEndpoints = {
     method: 'PATCH',
     path: '/cats/:catId/logs/:id',
     access: 'member',
-    input: entry.extend({
+    input: entryEdit.extend({
       ...dailyLogFields.partial().shape,
       seenNote: optionalText(textField({ max: MAX_MERGED_NOTE_LENGTH })).meta({
         description: 'The note that you rewrote. Lines added to it since then are kept.',

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { ageMonthsField, breedField, catNameField, sexField } from './cat-fields'
+import { ageMonthsField, breedField, catNameField, editIdField, sexField } from './cat-fields'
 import { dailyLogSchema, vaccinationSchema, weightSchema } from './cat-health'
 import { dayField, pastDayField } from './day-fields'
 import type { EndpointGroup } from './endpoint'
@@ -84,7 +84,7 @@ export const catEndpoints = {
     method: 'PATCH',
     path: '/cats/:id',
     access: 'member',
-    input: catInput.partial({ name: true }),
+    input: catInput.partial({ name: true }).extend({ editId: editIdField }),
     output: catSchema,
   },
   deleteCat: {

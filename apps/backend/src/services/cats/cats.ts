@@ -8,7 +8,7 @@ import { setPhotos } from '../photos/attachments'
 import { createOnce } from '../safe-repeats'
 import { visibleTo } from '../visibility'
 import { catColumns, entryTables } from './columns'
-import { revise, reviseCat, unlessAlreadyDeleted } from './revisions'
+import { isNewEdit, revise, reviseCat, unlessAlreadyDeleted } from './revisions'
 
 const getCat = (tx: Queries, id: string) =>
   tx.one<Cat>(sql`SELECT ${catColumns} FROM cats c WHERE c.id = ${id}`)
@@ -69,6 +69,7 @@ export function editCat(db: Database, ownerId: string, input: Input<'editCat'>):
     is_public: isPublic,
   })
   return reviseCat(db, ownerId, id, async ({ tx, revision }) => {
+    if (!(await isNewEdit(tx, id, input.editId))) return getCat(tx, id)
     await tx.run(sql`UPDATE cats SET revision = ${revision}, ${given} WHERE id = ${id}`)
     if (photoId !== undefined) await setCatPhoto(tx, ownerId, id, photoId)
     return getCat(tx, id)

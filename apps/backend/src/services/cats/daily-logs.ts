@@ -11,7 +11,7 @@ import sql from 'sql-template-tag'
 import type { Database } from '../../db/database'
 import { dailyLogs } from './columns'
 import { findEntry, insertEntry, removeEntry, updateEntry, type EntryKey } from './entry-rows'
-import { reviseCat, unlessAlreadyDeleted, type Revising } from './revisions'
+import { isNewEdit, reviseCat, unlessAlreadyDeleted, type Revising } from './revisions'
 
 /** The log with that id, or the one that it joined. */
 async function findLog(revising: Revising, { catId, id }: EntryKey) {
@@ -43,6 +43,7 @@ export const editDailyLog = (db: Database, ownerId: string, input: Input<'editDa
   reviseCat(db, ownerId, input.catId, async revising => {
     const log = await findLog(revising, input)
     if (!log) throw new ApiError('not_found')
+    if (!(await isNewEdit(revising.tx, input.catId, input.editId))) return log
     const { seenNote = log.note, note = seenNote } = input
     return updateLog(revising, log, { ...input, note: mergeNotes(log.note, seenNote, note) })
   })

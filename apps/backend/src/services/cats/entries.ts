@@ -2,7 +2,7 @@ import type { Input, Vaccination, Weight } from '@whiskerhood/shared'
 import type { Database } from '../../db/database'
 import { vaccinations, weights, type EntryTable } from './columns'
 import { findEntry, insertEntry, removeEntry, updateEntry, type EntryKey } from './entry-rows'
-import { reviseCat, unlessAlreadyDeleted } from './revisions'
+import { isNewEdit, reviseCat, unlessAlreadyDeleted } from './revisions'
 
 type Service<Given, Result> = (db: Database, ownerId: string, input: Given) => Promise<Result>
 
@@ -13,7 +13,7 @@ interface EntryServices<Given, Entry> {
 }
 
 /** The services of a kind of entry that, unlike a daily log, never joins another. */
-const servicesOf = <Given extends EntryKey, Entry>(
+const servicesOf = <Given extends EntryKey & { editId?: string }, Entry>(
   table: EntryTable,
   valuesOf: (input: Given) => Record<string, unknown>
 ): EntryServices<Given, Entry> => ({
@@ -24,7 +24,8 @@ const servicesOf = <Given extends EntryKey, Entry>(
     }),
   edit: (db, ownerId, input) =>
     reviseCat(db, ownerId, input.catId, async revising => {
-      await findEntry(revising, table, input)
+      const entry = await findEntry<Entry>(revising, table, input)
+      if (entry && !(await isNewEdit(revising.tx, input.catId, input.editId))) return entry
       return updateEntry<Entry>(revising, table, input, valuesOf(input))
     }),
   delete: (db, ownerId, key) =>

@@ -42,6 +42,11 @@ export const reviseCat = <Result>(
     return work(revising)
   })
 
+/** Notes an edit down, and tells whether it has arrived for the first time. */
+export const isNewEdit = async (tx: Queries, catId: string, editId: string | undefined) =>
+  !editId ||
+  (await tx.run(sql`INSERT INTO cat_edits VALUES (${catId}, ${editId}) ON CONFLICT DO NOTHING`)) > 0
+
 /** Deleting what is already deleted succeeds. */
 export function unlessAlreadyDeleted(error: unknown): void {
   if (!hasErrorCode(error, 'already_deleted')) throw error

@@ -5,15 +5,14 @@ import {
   type Sent,
   type ToggleStates,
 } from '@whiskerhood/shared'
-import { createStore, type StoreApi } from 'zustand'
-import type { Queued } from '../outbox/write'
+import { createStore } from 'zustand'
+import type { OutboxStore } from '../outbox/write'
 import type { Shelf } from '../storage'
 
 export type ToggleWish = Sent<'setAlertToggle'>
 
 type ToggleState = ToggleStates[AlertToggle]
 type ToggleApi = Pick<Client, 'getAlertToggles' | 'setAlertToggle'>
-type OutboxStore = Pick<StoreApi<{ items: Queued<string, unknown>[] }>, 'getState' | 'subscribe'>
 
 export type AlertToggles = Awaited<ReturnType<typeof openAlertToggles>>
 

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@whiskerhood/shared'
 import type { ParseKeys } from 'i18next'
+import type { StoreApi } from 'zustand'
 
 /** One kind of change that can wait for a connection. Its payload is saved on the phone as JSON. */
 export interface Write<Payload> {
@@ -31,5 +32,11 @@ export interface Queued<Kind, Payload> {
   /** Set once the server has refused it. It then waits for Retry or Discard. */
   refusal?: ErrorCode
 }
+
+/** The queue, for what only watches it. */
+export type OutboxStore = Pick<
+  StoreApi<{ items: Queued<string, unknown>[] }>,
+  'getState' | 'subscribe'
+>
 
 export const defineWrite = <Payload>(write: Write<Payload>) => write

@@ -6,6 +6,7 @@ import {
   type PhotoReference,
   type PhotoVisibility,
 } from '@whiskerhood/shared'
+import { randomUUID } from 'expo-crypto'
 import { createStore } from 'zustand'
 import type { PhotoFiles } from '../../device/photo-files'
 import type { Shelf } from '../storage'
@@ -84,6 +85,15 @@ export async function openLocalPhotos({ shelf, files, api }: Options) {
     async keep(uri: string, name: string): Promise<void> {
       await record(name)
       await files.keep(uri, name)
+    },
+
+    /** A photo for a second holder. One on the phone is copied, as each holder releases its own. */
+    async borrow(photo: AnyPhoto): Promise<AnyPhoto> {
+      if (!isLocal(photo)) return photo
+      const id = photo.id.replace(/^[^.]+/, randomUUID())
+      await record(id)
+      await files.copy(photo.id, id)
+      return { ...photo, id }
     },
 
     /** Uploads what is not yet uploaded, and hands `send` the references to attach. */

@@ -7,6 +7,7 @@ export const keys = {
     list: ['alerts', 'list'],
     unread: ['alerts', 'unread'],
   },
+  cats: { of: (memberId: string) => ['cats', memberId] },
   comments: {
     all: ['comments'],
     of: (postId: string) => ['comments', postId],

@@ -1,5 +1,6 @@
 import type { Write, WritesOf } from '../outbox/write'
 import { createAlertWrites } from './alert-writes'
+import { createCatWrites } from './cat-writes'
 import type { WriteContext } from './context'
 import { createListingWrites } from './listing-writes'
 import { createMemberWrites } from './member-writes'
@@ -7,6 +8,7 @@ import { createPostWrites } from './post-writes'
 
 const allWrites = (context: WriteContext) => ({
   ...createAlertWrites(context),
+  ...createCatWrites(context),
   ...createListingWrites(context),
   ...createMemberWrites(context),
   ...createPostWrites(context),

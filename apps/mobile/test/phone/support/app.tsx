@@ -35,7 +35,11 @@ export const maya = {
  */
 export async function startApp(replies: Record<string, unknown> = {}) {
   jest.spyOn(http, 'createTransport').mockReturnValue(async ({ path }) => {
-    const reply = { '/me': maya, ...replies }[path.replace(/^\/api\/v1|\?.*/g, '')]
+    const reply = {
+      '/me': maya,
+      '/cats/changes': { records: [], deletedIds: [], revision: 0, hasMore: false },
+      ...replies,
+    }[path.replace(/^\/api\/v1|\?.*/g, '')]
     return {
       status: 200,
       text: JSON.stringify(reply ?? { items: [], nextCursor: null }),
