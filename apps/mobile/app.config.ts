@@ -6,6 +6,9 @@ const appId = process.env.APP_ID ?? 'app.whiskerhood'
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
 const serverHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).hostname] : []
 
+/** A dot stands for one character of a listing's id, so its poster and form stay in the browser. */
+const linkedPaths = [{ pathPattern: `/listings/${'.'.repeat(36)}` }, { pathPrefix: '/open/' }]
+
 const mapKeys = {
   ios: process.env.GOOGLE_MAPS_IOS_KEY,
   android: process.env.GOOGLE_MAPS_ANDROID_KEY,
@@ -36,7 +39,7 @@ export default withRoomForRecords({
   locales: { en: './locales/en.json', es: './locales/es.json' },
   ios: {
     bundleIdentifier: appId,
-    associatedDomains: serverHosts.map(host => `webcredentials:${host}`),
+    associatedDomains: serverHosts.flatMap(host => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -46,6 +49,12 @@ export default withRoomForRecords({
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: page.light,
     },
+    intentFilters: serverHosts.map(host => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkedPaths.map(path => ({ scheme: 'https', host, ...path })),
+    })),
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   extra: { platformsWithMap: (['ios', 'android'] as const).filter(platform => mapKeys[platform]) },

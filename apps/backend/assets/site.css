@@ -167,6 +167,14 @@ a {
   min-height: 112px;
   resize: vertical;
 }
+.field ::file-selector-button {
+  padding: 0 12px 0 0;
+  border: 0;
+  background: none;
+  color: var(--link);
+  font: inherit;
+  font-weight: 600;
+}
 .field [aria-invalid] {
   border-color: var(--danger);
 }

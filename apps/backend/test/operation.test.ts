@@ -50,6 +50,14 @@ it('describes every endpoint in OpenAPI', async () => {
 
 it('publishes the association files, and accepts passkeys from the apps that they name', async () => {
   expect(await read('/.well-known/apple-app-site-association')).toMatchObject({
+    applinks: {
+      details: [
+        {
+          appIDs: ['ABCDE12345.app.whiskerhood'],
+          components: expect.arrayContaining([{ '/': '/listings/*' }]),
+        },
+      ],
+    },
     webcredentials: { apps: ['ABCDE12345.app.whiskerhood'] },
   })
   expect(await read('/.well-known/assetlinks.json')).toMatchObject([

@@ -5,6 +5,10 @@ import type { Mail } from './mailer'
 const purposes = {
   changeEmail: { en: 'use this address on Whiskerhood', es: 'usar esta dirección en Whiskerhood' },
   deleteAccount: { en: 'delete your Whiskerhood account', es: 'eliminar tu cuenta de Whiskerhood' },
+  sighting: {
+    en: 'send your sighting or claim on Whiskerhood',
+    es: 'enviar tu aviso sobre un gato en Whiskerhood',
+  },
   signIn: { en: 'sign in to Whiskerhood', es: 'iniciar sesión en Whiskerhood' },
 } satisfies Record<string, Translated>
 

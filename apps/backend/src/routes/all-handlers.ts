@@ -18,6 +18,7 @@ import { createPhotoRoutes } from './photo-routes'
 import { createPostRoutes } from './post-routes'
 import { createReportRoutes } from './report-routes'
 import { createSearchRoutes } from './search-routes'
+import { createSightingRoutes } from './sighting-routes'
 
 export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountChangeRoutes(parts),
@@ -37,4 +38,5 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createPostRoutes(parts),
   ...createReportRoutes(parts),
   ...createSearchRoutes(parts),
+  ...createSightingRoutes(parts),
 })

@@ -2,8 +2,16 @@ import { Router } from 'express'
 import type { Parts } from '../parts'
 import type { Settings } from '../settings'
 
+/** The links that open the app. The first match wins, so posters and forms stay in the browser. */
+const components = [
+  { '/': '/listings/*/*', exclude: true },
+  { '/': '/listings/*' },
+  { '/': '/open/*' },
+]
+
 function appleAssociation({ appleTeamId, appId }: Settings) {
-  return { webcredentials: { apps: appleTeamId ? [`${appleTeamId}.${appId}`] : [] } }
+  const apps = appleTeamId ? [`${appleTeamId}.${appId}`] : []
+  return { applinks: { details: [{ appIDs: apps, components }] }, webcredentials: { apps } }
 }
 
 function androidAssociation({ androidFingerprints, appId }: Settings) {
@@ -23,7 +31,7 @@ function androidAssociation({ androidFingerprints, appId }: Settings) {
   ]
 }
 
-/** The files from which iOS and Android learn that the app may use this site's passkeys. */
+/** The files from which iOS and Android learn that the app may use this site's passkeys and links. */
 export const createAssociationRoutes = ({ settings }: Parts): Router =>
   Router()
     .get('/.well-known/apple-app-site-association', (_request, response) =>

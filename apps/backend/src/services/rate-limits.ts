@@ -22,7 +22,9 @@ const abuseLimits = {
   mailedListings: { points: 8, duration: 24 * HOUR },
   newConversations: { points: 30, duration: HOUR },
   reportsFromMember: { points: 60, duration: HOUR },
+  sightings: { points: 10, duration: HOUR },
   signInTriesFromClient: { points: 300, duration: HOUR },
+  visitorPhotos: { points: 30, duration: HOUR },
 }
 
 type AbuseLimit = keyof typeof abuseLimits
@@ -33,6 +35,8 @@ export interface RateLimits {
   spend(limit: Limit, key: string): Promise<void>
   /** Gives back a use that turned out to be harmless. */
   refund(limit: AbuseLimit, key: string): Promise<void>
+  /** Spends one use on `make`, and gives it back if that fails or makes nothing. */
+  spendOn<Made>(limit: AbuseLimit, key: string, make: () => Promise<Made>): Promise<Made>
 }
 
 const isAbuseLimit = (limit: Limit): limit is AbuseLimit => limit in abuseLimits
@@ -68,6 +72,16 @@ export function createRateLimits(db: Database, settings: Settings): RateLimits {
     },
     async refund(limit, key) {
       await limiterOf(limit).reward(storedKey(limit, key))
+    },
+    async spendOn(limit, key, make) {
+      await this.spend(limit, key)
+      let made
+      try {
+        made = await make()
+      } finally {
+        if (!made) await this.refund(limit, key)
+      }
+      return made
     },
   }
 }

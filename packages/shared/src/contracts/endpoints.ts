@@ -18,6 +18,7 @@ import { photoEndpoints } from './photos'
 import { postEndpoints } from './posts'
 import { reportEndpoints } from './reports'
 import { searchEndpoints } from './search'
+import { sightingEndpoints } from './sightings'
 
 /** The whole HTTP API. Validation, routes, the client and the OpenAPI document all read this. */
 export const endpoints = {
@@ -40,6 +41,7 @@ export const endpoints = {
   ...postEndpoints,
   ...reportEndpoints,
   ...searchEndpoints,
+  ...sightingEndpoints,
 }
 
 export type Endpoints = typeof endpoints

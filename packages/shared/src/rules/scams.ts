@@ -1,4 +1,17 @@
+import type { Translated } from './languages'
+
 export type ScamSign = 'code' | 'money'
+
+export const scamCautions: Record<ScamSign, Translated> = {
+  code: {
+    en: 'Take care: asking for a verification code is a common scam. Never share a code that was sent to you.',
+    es: 'Cuidado: pedir un código de verificación es una estafa habitual. No compartas nunca un código que hayas recibido.',
+  },
+  money: {
+    en: 'Take care: asking for money or a deposit is a common scam. Never pay before you have seen the cat in person.',
+    es: 'Cuidado: pedir dinero o una señal es una estafa habitual. No pagues nunca antes de ver al gato en persona.',
+  },
+}
 
 const anyOf = (...phrases: string[]) => new RegExp(`\\b(?:${phrases.join('|')})\\b`)
 

@@ -41,14 +41,9 @@ export function createListing(
   /** Only a listing that is really published counts towards the limit. */
   async function insert() {
     if (await db.run(sql`SELECT FROM listings WHERE id = ${id}`)) return undefined
-    await limits.spend(limit, authorId)
-    let created
-    try {
-      created = await db.transaction(tx => insertListing(tx, authorId, input))
-    } finally {
-      if (!created) await limits.refund(limit, authorId)
-    }
-    return created
+    return limits.spendOn(limit, authorId, () =>
+      db.transaction(tx => insertListing(tx, authorId, input))
+    )
   }
 
   const read = () => getListing(db, authorId, id)

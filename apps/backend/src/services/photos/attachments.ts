@@ -6,7 +6,8 @@ interface Subject {
   /** A table with the `sync_photo_uses` trigger. */
   table: string
   id: string
-  authorId: string
+  /** Null for someone without an account, whose uploads have no owner. */
+  authorId: string | null
   /** For private content: who may see its photos. It then takes private uploads only. */
   readers?: string[]
 }
@@ -18,9 +19,10 @@ export async function setPhotos(
   photos: PhotoReference[]
 ): Promise<void> {
   const ids = photos.map(photo => photo.id)
+  const isTheirs = authorId ? sql`owner_id = ${authorId}` : sql`owner_id IS NULL AND NOT attached`
   const usable = await tx.run(sql`
     UPDATE photos SET attached = true
-    WHERE id = ANY (${ids}) AND owner_id = ${authorId}
+    WHERE id = ANY (${ids}) AND ${isTheirs}
       AND visibility = ${readers ? 'private' : 'public'}`)
   if (usable < ids.length) throw new ApiError('photo_missing')
 

@@ -9,7 +9,7 @@ import { writePhotoFiles } from './files'
 
 export async function savePhoto(
   { db, settings }: Parts,
-  ownerId: string,
+  ownerId: string | null,
   uploadPath: string,
   visibility: PhotoVisibility
 ): Promise<Photo> {

@@ -4,6 +4,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import HouseHeart from 'lucide-react-native/icons/house-heart'
+import Hand from 'lucide-react-native/icons/hand'
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import MessageSquare from 'lucide-react-native/icons/message-square'
@@ -15,6 +16,7 @@ import type { Tone } from '../ui/tones'
 
 export const alertLooks: Record<AlertKind, { icon: LucideIcon; tone: Tone }> = {
   adoptionNearby: { icon: HouseHeart, tone: 'accent' },
+  claim: { icon: Hand, tone: 'accent' },
   comment: { icon: MessageSquare, tone: 'info' },
   follow: { icon: UserRoundPlus, tone: 'success' },
   hiddenByModerator: { icon: EyeOff, tone: 'danger' },
@@ -24,6 +26,7 @@ export const alertLooks: Record<AlertKind, { icon: LucideIcon; tone: Tone }> = {
   lostCatNearby: { icon: Siren, tone: 'danger' },
   reinstated: { icon: LockOpen, tone: 'success' },
   reply: { icon: Reply, tone: 'info' },
+  sighting: { icon: Eye, tone: 'accent' },
   restored: { icon: Eye, tone: 'success' },
   suspended: { icon: Lock, tone: 'danger' },
 }

@@ -1,11 +1,13 @@
 import type { AlertKindRules } from './kind'
 import { listingAlertKinds } from './listings'
 import { moderationAlertKinds } from './moderation'
+import { sightingAlertKinds } from './sightings'
 import { socialAlertKinds } from './social'
 
 const kinds = {
   ...listingAlertKinds,
   ...moderationAlertKinds,
+  ...sightingAlertKinds,
   ...socialAlertKinds,
 }
 

@@ -6,6 +6,7 @@ import { listingErrors } from './listings'
 import { messageErrors } from './messages'
 import { moderationErrors } from './moderation'
 import { photoErrors } from './photos'
+import { sightingErrors } from './sightings'
 
 /** Every error code, with its HTTP status and what a person is told in each language. */
 export const errors = {
@@ -16,6 +17,7 @@ export const errors = {
   ...messageErrors,
   ...moderationErrors,
   ...photoErrors,
+  ...sightingErrors,
 }
 
 export type ErrorCode = keyof typeof errors

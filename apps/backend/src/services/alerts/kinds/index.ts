@@ -1,11 +1,13 @@
 import type { AlertKind } from '@whiskerhood/shared'
 import { listingAlertSources } from './listings'
 import { moderationAlertSources } from './moderation'
+import { sightingAlertSources } from './sightings'
 import { socialAlertSources } from './social'
 import type { AlertSources } from './source'
 
 export const alertSources: AlertSources<AlertKind> = {
   ...listingAlertSources,
   ...moderationAlertSources,
+  ...sightingAlertSources,
   ...socialAlertSources,
 }
