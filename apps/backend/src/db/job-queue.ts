@@ -8,10 +8,12 @@ export interface JobPayloads {
   clearExpired: undefined
   clearOldAlerts: undefined
   mailAlert: { id: string }
+  mailUnreadMessages: { conversationId: string; memberId: string }
   mailUrgentCase: { caseId: string; moderatorId: string }
   purgeAccount: { id: string }
   removePhotoFiles: { id: string }
   spreadListing: { id: string }
+  sweepUnreadMessages: undefined
 }
 
 /** Call it in the transaction that causes the job, so that both happen or neither does. */

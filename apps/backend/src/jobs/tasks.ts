@@ -6,6 +6,7 @@ import { clearOldAlerts } from '../services/alerts/activity'
 import { mailAlert } from '../services/alerts/mail-alert'
 import { spreadListing } from '../services/listings/spreading'
 import { eraseDeletedMessages } from '../services/messages/deletion'
+import { mailUnreadMessages, sweepUnreadMessages } from '../services/messages/unread-mail'
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
 import { clearAbandonedUploads } from '../services/photos/uploads'
@@ -18,6 +19,7 @@ type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Prom
 export const schedule: Partial<Record<keyof JobPayloads, string>> = {
   clearExpired: '*/10 * * * *',
   clearOldAlerts: '17 3 * * *',
+  sweepUnreadMessages: '* * * * *',
 }
 
 export const createTasks = (parts: Parts): Tasks => ({
@@ -30,8 +32,10 @@ export const createTasks = (parts: Parts): Tasks => ({
   },
   clearOldAlerts: () => clearOldAlerts(parts.db),
   mailAlert: ({ id }) => mailAlert(parts, id),
+  mailUnreadMessages: payload => mailUnreadMessages(parts, payload),
   mailUrgentCase: payload => mailUrgentCase(parts, payload),
   purgeAccount: ({ id }) => purgeAccount(parts.db, id),
   removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
   spreadListing: ({ id }) => spreadListing(parts.db, id),
+  sweepUnreadMessages: () => sweepUnreadMessages(parts.db),
 })

@@ -8,6 +8,8 @@ import { createNotify, followAlerts } from './alerts/live-alerts'
 import { openAlertToggles } from './alerts/toggles'
 import { openOwnCats } from './cats/own-cats'
 import { openSyncedRecords } from './cats/synced-records'
+import { openChat } from './chat/chat'
+import { messageNotification } from './chat/wording'
 import { onResume } from './connection'
 import { openDrafts } from './drafts'
 import { createTransport } from './http'
@@ -60,9 +62,18 @@ export async function openAccount(
     openSavedQueries(storage.shelf('queries'), signal),
   ])
   const catRecords = openSyncedRecords(storage, api)
+  const notify = createNotify(push, alertToggles)
+  const chat = await openChat({
+    ownId: session?.member.id,
+    api,
+    socket,
+    shelf: storage.shelf('threads'),
+    signal,
+    onUnseen: (...news) => notify('messages', messageNotification(...news)),
+  })
   const outbox = await openOutbox<Payloads>({
     shelf: storage.shelf('outbox'),
-    writes: createWrites({ alertToggles, api, catRecords, photos }),
+    writes: createWrites({ alertToggles, api, catRecords, chat, photos, socket }),
     signal,
     onWishRefused: error => showToast(i18n.t('outbox.notSent', { reason: describeError(error) })),
   })
@@ -76,12 +87,12 @@ export async function openAccount(
     shelf: storage.shelf('reminders'),
     signal,
   })
-  const notify = createNotify(push, alertToggles)
 
   return {
     authHeaders,
     transport,
     socket,
+    chat,
     drafts,
     photos,
     photoCopies,
@@ -100,6 +111,8 @@ export async function openAccount(
       if (session) cats.start()
       followAlerts(socket, notify)
       followSafety(socket)
+      chat.resume()
+      onResume(signal, chat.resume)
       socket.start()
     },
 

@@ -2,7 +2,7 @@ import { ApiError, type HttpReply, type HttpRequest, type Transport } from '@whi
 import { setOnline } from '../store/connection'
 
 /** How long a call may stand still. A slow upload that keeps moving is not cut off. */
-const TIMEOUT_MS = 15_000
+export const TIMEOUT_MS = 15_000
 
 /** Uses XMLHttpRequest, because fetch cannot report an upload's progress. */
 export const sendRequest = (serverUrl: string, request: HttpRequest) =>

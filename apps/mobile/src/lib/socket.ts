@@ -1,7 +1,17 @@
-import type { ServerEvents } from '@whiskerhood/shared'
+import {
+  ApiError,
+  isErrorCode,
+  type ClientEventName,
+  type clientEvents,
+  type ErrorBody,
+  type EventReply,
+  type ServerEvents,
+} from '@whiskerhood/shared'
 import { io } from 'socket.io-client'
+import type { z } from 'zod'
 import { setOnline } from '../store/connection'
 import { onResume, probeServer } from './connection'
+import { TIMEOUT_MS } from './http'
 
 const LONGEST_BACKOFF_MS = 15_000
 const DELAY_AFTER_REFUSAL_MS = 3000
@@ -15,7 +25,7 @@ interface SocketOptions {
 }
 
 /** What can be listened to. After `connect`, fetch whatever may have been missed. */
-export interface SocketEvents extends ServerEvents {
+interface SocketEvents extends ServerEvents {
   connect: undefined
 }
 
@@ -42,6 +52,12 @@ export function openSocket({ serverUrl, token, signal, onTokenRefused }: SocketO
     if (!socket.active) nextTry = setTimeout(connectNow, DELAY_AFTER_REFUSAL_MS)
   }
 
+  /** A line that gives no reply is dead, whatever the phone believes. Closing it reconnects. */
+  function hangUp(cause: unknown): never {
+    socket.io.engine.close()
+    throw new ApiError('timeout', { cause })
+  }
+
   socket.on('connect', () => setOnline(true))
   socket.on('disconnect', keepTrying)
   socket.on('connect_error', ({ message }) => {
@@ -59,6 +75,19 @@ export function openSocket({ serverUrl, token, signal, onTokenRefused }: SocketO
       if (!token) return
       socket.connect()
       onResume(signal, connectNow)
+    },
+
+    /** Emits an event and resolves with its reply. Nothing is buffered: waiting is the outbox's job. */
+    async ask<Name extends ClientEventName>(
+      name: Name,
+      payload: z.input<(typeof clientEvents)[Name]>
+    ): Promise<EventReply<Name>> {
+      if (!socket.connected) throw new ApiError('offline')
+      const asking = socket.timeout(TIMEOUT_MS).emitWithAck<string>(name, payload)
+      const reply = (await asking.catch(hangUp)) as EventReply<Name> & { error?: ErrorBody }
+      if (!reply.error) return reply
+      const { code } = reply.error
+      throw new ApiError(isErrorCode(code) ? code : 'invalid_input', reply.error)
     },
 
     /** Listens until the returned function is called, or the account closes. */

@@ -16,6 +16,9 @@ import { ListingFormScreen } from '../screens/listings/ListingFormScreen'
 import { ListingScreen } from '../screens/listings/ListingScreen'
 import { MyListingsScreen } from '../screens/listings/MyListingsScreen'
 import { SavedListingsScreen } from '../screens/listings/SavedListingsScreen'
+import { ConversationScreen } from '../screens/messages/ConversationScreen'
+import { MessagesScreen } from '../screens/messages/MessagesScreen'
+import { NewMessageScreen } from '../screens/messages/NewMessageScreen'
 import { CaseScreen } from '../screens/moderation/CaseScreen'
 import { HiddenItemsScreen } from '../screens/moderation/HiddenItemsScreen'
 import { ModerationLogScreen } from '../screens/moderation/ModerationLogScreen'
@@ -80,6 +83,11 @@ export const rootStack = createNativeStackNavigator({
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
         DailyLog: { screen: DailyLogScreen, options: rising },
         DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
+        Conversation: {
+          screen: ConversationScreen,
+          linking: 'messages/:memberId',
+          getId: ({ params }) => (params as { memberId: string }).memberId,
+        },
         EditComment: { screen: EditCommentScreen, options: rising },
         EditListing: { screen: EditListingScreen, linking: 'listings/:id/edit', options: rising },
         EditPost: { screen: EditPostScreen, options: rising },
@@ -88,7 +96,9 @@ export const rootStack = createNativeStackNavigator({
         Following: { screen: FollowingScreen, linking: 'members/:id/following' },
         Likes: { screen: LikesScreen, linking: 'posts/:id/likes' },
         Member: { screen: MemberScreen, linking: 'members/:id' },
+        Messages: { screen: MessagesScreen, linking: 'messages' },
         MyListings: { screen: MyListingsScreen, linking: 'profile/listings' },
+        NewMessage: { screen: NewMessageScreen, linking: 'messages/new' },
         Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
         Passkeys: { screen: PasskeysScreen, linking: 'settings/passkeys' },
         SavedListings: { screen: SavedListingsScreen, linking: 'profile/saved' },

@@ -33,5 +33,7 @@ export const clientEvents = {
 
 export type ClientEventName = keyof typeof clientEvents
 
-/** How `message:send` is acknowledged. Any other event gets `{}`, or the same `{error}`. */
-export type SendReply = { message: Message } | { error: ErrorBody }
+/** How an event is acknowledged, unless it is refused with `{error}`. */
+export type EventReply<Name extends ClientEventName> = Name extends 'message:send'
+  ? { message: Message }
+  : object

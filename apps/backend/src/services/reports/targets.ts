@@ -1,5 +1,6 @@
 import type { ReportTargetType } from '@whiskerhood/shared'
 import sql, { type Sql } from 'sql-template-tag'
+import { reportableSince } from '../messages/deletion'
 
 /** A kind of thing that can be reported. Its SQL reads the thing's row as `item`. */
 export interface ReportTarget {
@@ -28,6 +29,15 @@ export const reportTargets: Record<ReportTargetType, ReportTarget> = {
     text: sql`concat_ws(E'\\n', item.name, item.breed, item.area_label, item.description, item.phone)`,
     link: sql`'/listings/' || item.id`,
     isUrgent: sql`item.kind = 'missing' AND item.status = 'open'`,
+  },
+  message: {
+    table: 'messages',
+    authorColumn: 'sender_id',
+    text: sql`item.text`,
+    isPrivate: true,
+    // Neither a block nor a quick deletion lets its sender escape the report.
+    reportableBy: memberId => sql`item.recipient_id = ${memberId}
+      AND (item.deleted_at IS NULL OR item.deleted_at >= ${reportableSince})`,
   },
   post: { table: 'posts', text: sql`item.text`, link: sql`'/posts/' || item.id` },
   profile: {

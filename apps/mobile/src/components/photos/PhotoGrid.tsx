@@ -17,7 +17,7 @@ const columnsByCount = [
 ]
 
 /** A single photo keeps its shape, within what a feed can show. */
-function aspectRatioOf([first, ...others]: AnyPhoto[]): number {
+export function aspectRatioOf([first, ...others]: AnyPhoto[]): number {
   if (!first || others.length > 0) return others.length === 3 ? 4 / 3 : 5 / 3
   return Math.min(Math.max(first.width / first.height, 4 / 5), 2)
 }

@@ -1,11 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera'
-import Images from 'lucide-react-native/icons/images'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 import type { LocalPhoto } from '../../lib/photos/local-photos'
-import { pickPhotos, usePicking, type PhotoSource } from '../../lib/photos/picker'
+import { usePicking } from '../../lib/photos/picker'
 import { showMenu } from '../../store/overlays'
 import { Button } from '../ui/Button'
+import { photoSourceItems } from './source-items'
 
 interface Props {
   hasPhoto: boolean
@@ -17,15 +17,9 @@ export function PhotoMenuButton({ hasPhoto, onChange }: Props) {
   const { t } = useTranslation()
   const isPicking = usePicking() !== null
 
-  async function pick(source: PhotoSource) {
-    const [picked] = await pickPhotos(source, { limit: 1, visibility: 'public' })
-    if (picked) onChange(picked)
-  }
-
   const openMenu = () =>
     showMenu([
-      { label: t('photos.camera'), icon: Camera, onPress: () => pick('camera') },
-      { label: t('photos.gallery'), icon: Images, onPress: () => pick('gallery') },
+      ...photoSourceItems('public', onChange),
       hasPhoto && {
         label: t('profile.removePhoto'),
         icon: Trash,

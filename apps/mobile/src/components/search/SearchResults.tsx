@@ -4,7 +4,7 @@ import { MemberList } from '../members/MemberList'
 import { PostList } from '../posts/PostList'
 import { EmptyState } from '../ui/EmptyState'
 
-function NoResults({ kind }: { kind: 'members' | 'posts' }) {
+export function NoResults({ kind }: { kind: 'members' | 'posts' }) {
   const { t } = useTranslation()
   return <EmptyState scene="yarn" title={t('search.noResults')} body={t(`search.${kind}.advice`)} />
 }

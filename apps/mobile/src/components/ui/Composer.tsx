@@ -15,16 +15,25 @@ interface Props {
   max: number
   /** Resolves with whether the text was taken. If not, it goes back in the box. */
   onSend: (text: string) => Promise<boolean>
+  onType?: () => unknown
+  /** With something else to send, the box may be empty. */
+  hasAttachment?: boolean
   /** A control before the box. */
   start?: ReactNode
   inputRef?: Ref<TextInput>
 }
 
 /** A growing text box and a send button, for a screen's footer. What is typed is kept as a draft. */
-export function Composer({ draftKey, label, max, onSend, start, inputRef }: Props) {
+export function Composer(props: Props) {
+  const { draftKey, label, max, onSend, onType, hasAttachment, start, inputRef } = props
   const { t } = useTranslation()
   const [typed, setTyped] = useDraft(draftKey, '')
   const text = cleanText(typed)
+
+  function type(next: string) {
+    setTyped(next)
+    if (next) onType?.()
+  }
 
   async function send() {
     lightTap()
@@ -41,7 +50,7 @@ export function Composer({ draftKey, label, max, onSend, start, inputRef }: Prop
           aria-label={label}
           placeholder={label}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={type}
           multiline
           className="max-h-32 min-h-11 flex-1 rounded-sheet border border-outline px-4 py-[11px] focus:border-link"
         />
@@ -50,7 +59,7 @@ export function Composer({ draftKey, label, max, onSend, start, inputRef }: Prop
           label={t('common.send')}
           color="on-primary"
           className="bg-primary"
-          isDisabled={!text || !fitsLength(text, max)}
+          isDisabled={!(text || hasAttachment) || !fitsLength(text, max)}
           onPress={send}
         />
       </View>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActivityButton } from '../alerts/ActivityButton'
+import { MessagesButton } from '../messages/MessagesButton'
 import { Header } from './Header'
 import { Mark } from './Mark'
 import { Text } from './Text'
@@ -24,6 +25,7 @@ export const TabScreen = ({ title, hasMark, actions, children }: Props) => (
       </View>
       {actions}
       <ActivityButton />
+      <MessagesButton />
     </Header>
     <View className="flex-1">{children}</View>
   </View>

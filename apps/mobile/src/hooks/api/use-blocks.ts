@@ -6,6 +6,7 @@ import { keys } from '../../lib/queries/keys'
 import { forgetMember } from '../../lib/queries/member-cache'
 import { queryClient } from '../../lib/queries/query-client'
 import type { MenuItem } from '../../store/overlays'
+import { currentAccount } from '../../store/session'
 import { useAsMember } from '../use-as-member'
 import { useAction } from './use-action'
 import { usePagedQuery } from './use-paged-query'
@@ -17,11 +18,13 @@ export const useBlocked = () =>
 
 async function block(id: string): Promise<void> {
   await api.blockMember({ id })
+  currentAccount().chat.recheck(id)
   await forgetMember(id)
 }
 
 async function unblock(id: string): Promise<void> {
   await api.unblockMember({ id })
+  currentAccount().chat.recheck(id)
   void queryClient.invalidateQueries()
 }
 

@@ -4,6 +4,7 @@ import { createCatWrites } from './cat-writes'
 import type { WriteContext } from './context'
 import { createListingWrites } from './listing-writes'
 import { createMemberWrites } from './member-writes'
+import { createMessageWrites } from './message-writes'
 import { createPostWrites } from './post-writes'
 
 const allWrites = (context: WriteContext) => ({
@@ -11,6 +12,7 @@ const allWrites = (context: WriteContext) => ({
   ...createCatWrites(context),
   ...createListingWrites(context),
   ...createMemberWrites(context),
+  ...createMessageWrites(context),
   ...createPostWrites(context),
 })
 
