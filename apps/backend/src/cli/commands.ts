@@ -1,6 +1,9 @@
 import { emailField, parseInput, type Me } from '@whiskerhood/shared'
 import type { Parts } from '../parts'
 import { setRole } from '../services/accounts/roles'
+import { importClinics } from '../services/clinics/import'
+import { readClinics } from './clinic-file'
+import { readText } from './spreadsheet'
 
 interface Command {
   argument: string
@@ -19,7 +22,20 @@ const giveRole = (role: Me['role'], summary: string): Command => ({
   },
 })
 
+const importClinicFile: Command = {
+  argument: 'FILE.csv',
+  summary: 'Add clinics from the columns name, address, lat, lng, phone and hours',
+  async run({ db }, path) {
+    const { clinics, unknownTitles } = readClinics(await readText(path))
+    const added = await importClinics(db, clinics)
+    const outcome = `Clinics added: ${added}. Already known: ${clinics.length - added}.`
+    if (unknownTitles.length === 0) return outcome
+    return `${outcome} Columns not read: ${unknownTitles.join(', ')}.`
+  },
+}
+
 export const commands = new Map<string, Command>([
   ['grant-moderator', giveRole('moderator', 'Make a member a moderator')],
+  ['import-clinics', importClinicFile],
   ['revoke-moderator', giveRole('member', 'Make a moderator an ordinary member')],
 ])

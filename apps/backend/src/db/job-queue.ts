@@ -5,6 +5,8 @@ import type { Queries } from './database'
 
 /** Each job's payload. It holds ids, never personal data, and a job must be safe to run twice. */
 export interface JobPayloads {
+  announceBadge: { id: string }
+  announceStages: undefined
   clearExpired: undefined
   clearOldAlerts: undefined
   mailAlert: { id: string }

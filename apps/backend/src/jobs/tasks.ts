@@ -4,6 +4,8 @@ import { clearExpiredCodes } from '../services/accounts/codes'
 import { purgeAccount } from '../services/accounts/deletion'
 import { clearOldAlerts } from '../services/alerts/activity'
 import { mailAlert } from '../services/alerts/mail-alert'
+import { announceBadge } from '../services/badges'
+import { announceStages } from '../services/competitions/announcements'
 import { spreadListing } from '../services/listings/spreading'
 import { eraseDeletedMessages } from '../services/messages/deletion'
 import { mailUnreadMessages, sweepUnreadMessages } from '../services/messages/unread-mail'
@@ -17,12 +19,15 @@ type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Prom
 
 /** Cron patterns of the jobs that run by the clock, each on one server only. */
 export const schedule: Partial<Record<keyof JobPayloads, string>> = {
+  announceStages: '* * * * *',
   clearExpired: '*/10 * * * *',
   clearOldAlerts: '17 3 * * *',
   sweepUnreadMessages: '* * * * *',
 }
 
 export const createTasks = (parts: Parts): Tasks => ({
+  announceBadge: ({ id }) => announceBadge(parts.db, id),
+  announceStages: () => parts.db.transaction(announceStages),
   async clearExpired() {
     await clearExpiredCodes(parts.db)
     await clearExpiredChallenges(parts.db)

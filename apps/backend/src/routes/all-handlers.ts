@@ -4,9 +4,13 @@ import { createAccountChangeRoutes } from './account-change-routes'
 import { createAccountRoutes } from './account-routes'
 import { createAlertAreaRoutes } from './alert-area-routes'
 import { createAlertRoutes } from './alert-routes'
+import { createBadgeRoutes } from './badge-routes'
 import { createCatHealthRoutes } from './cat-health-routes'
 import { createCatRoutes } from './cat-routes'
+import { createClinicRoutes } from './clinic-routes'
 import { createCommentRoutes } from './comment-routes'
+import { createCompetitionRoutes } from './competition-routes'
+import { createEventRoutes } from './event-routes'
 import type { Handlers } from './handlers'
 import { createListingRoutes } from './listing-routes'
 import { createMemberRoutes } from './member-routes'
@@ -25,9 +29,13 @@ export const createAllHandlers = (parts: Parts): Handlers<Endpoints> => ({
   ...createAccountRoutes(parts),
   ...createAlertAreaRoutes(parts),
   ...createAlertRoutes(parts),
+  ...createBadgeRoutes(parts),
   ...createCatHealthRoutes(parts),
   ...createCatRoutes(parts),
+  ...createClinicRoutes(parts),
   ...createCommentRoutes(parts),
+  ...createCompetitionRoutes(parts),
+  ...createEventRoutes(parts),
   ...createListingRoutes(parts),
   ...createMemberRoutes(parts),
   ...createMessageRoutes(parts),

@@ -1,13 +1,19 @@
 import type { z } from 'zod'
 import { accountChangeEndpoints } from './account-changes'
 import { accountEndpoints } from './accounts'
+import { adoptionEndpoints } from './adoptions'
 import { alertAreaEndpoints } from './alert-areas'
 import { alertToggleEndpoints } from './alert-toggles'
 import { alertEndpoints } from './alerts'
+import { badgeEndpoints } from './badges'
 import { catHealthEndpoints } from './cat-health'
 import { catEndpoints } from './cats'
+import { clinicRequestEndpoints } from './clinic-requests'
+import { clinicEndpoints } from './clinics'
 import { commentEndpoints } from './comments'
+import { competitionEndpoints } from './competitions'
 import { conversationEndpoints } from './conversations'
+import { entryEndpoints } from './entries'
 import { listingEndpoints } from './listings'
 import { memberEndpoints } from './members'
 import { messageEndpoints } from './messages'
@@ -17,20 +23,29 @@ import { passkeyEndpoints } from './passkeys'
 import { photoEndpoints } from './photos'
 import { postEndpoints } from './posts'
 import { reportEndpoints } from './reports'
+import { reviewEndpoints } from './reviews'
 import { searchEndpoints } from './search'
 import { sightingEndpoints } from './sightings'
+import { eventEndpoints } from './volunteer-events'
 
 /** The whole HTTP API. Validation, routes, the client and the OpenAPI document all read this. */
 export const endpoints = {
   ...accountChangeEndpoints,
   ...accountEndpoints,
+  ...adoptionEndpoints,
   ...alertAreaEndpoints,
   ...alertEndpoints,
   ...alertToggleEndpoints,
+  ...badgeEndpoints,
   ...catEndpoints,
   ...catHealthEndpoints,
+  ...clinicEndpoints,
+  ...clinicRequestEndpoints,
   ...commentEndpoints,
+  ...competitionEndpoints,
   ...conversationEndpoints,
+  ...entryEndpoints,
+  ...eventEndpoints,
   ...listingEndpoints,
   ...memberEndpoints,
   ...messageEndpoints,
@@ -40,6 +55,7 @@ export const endpoints = {
   ...photoEndpoints,
   ...postEndpoints,
   ...reportEndpoints,
+  ...reviewEndpoints,
   ...searchEndpoints,
   ...sightingEndpoints,
 }

@@ -12,7 +12,29 @@ export const MAX_REASON_LENGTH = 1000
 export const reasonField = textField({ min: 1, max: MAX_REASON_LENGTH })
 
 /** Everything that the moderation log records. */
-const moderationActions = ['dismiss', 'hide', 'reinstate', 'restore', 'suspend'] as const
+const moderationActions = [
+  'advanceCompetition',
+  'approveClinic',
+  'cancelEvent',
+  'confirmAdoption',
+  'correctClinic',
+  'createCompetition',
+  'createEvent',
+  'declineAdoption',
+  'deleteCompetition',
+  'dismiss',
+  'editCompetition',
+  'editEvent',
+  'hide',
+  'markAbsent',
+  'markAttended',
+  'reinstate',
+  'rejectClinic',
+  'removeClinic',
+  'removeEntry',
+  'restore',
+  'suspend',
+] as const
 
 export type ModerationAction = (typeof moderationActions)[number]
 

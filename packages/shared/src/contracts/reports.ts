@@ -5,7 +5,7 @@ import { idField, optionalText, textField } from './fields'
 
 export const MAX_REPORT_NOTE_LENGTH = 1000
 
-const reportTargetTypes = ['comment', 'listing', 'message', 'post', 'profile'] as const
+const reportTargetTypes = ['comment', 'listing', 'message', 'post', 'profile', 'review'] as const
 
 export const reportTargetTypeField = z.enum(reportTargetTypes)
 

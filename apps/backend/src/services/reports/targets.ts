@@ -47,4 +47,5 @@ export const reportTargets: Record<ReportTargetType, ReportTarget> = {
     // Blocking someone must not be a way to escape their report.
     reportableBy: () => sql`item.deleted_at IS NULL`,
   },
+  review: { table: 'reviews', text: sql`concat_ws(E'\\n', item.stars || '/5', item.text)` },
 }

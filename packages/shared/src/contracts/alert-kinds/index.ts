@@ -1,10 +1,18 @@
+import { badgeAlertKinds } from './badges'
+import { clinicAlertKinds } from './clinics'
+import { competitionAlertKinds } from './competitions'
 import type { AlertKindRules } from './kind'
 import { listingAlertKinds } from './listings'
 import { moderationAlertKinds } from './moderation'
 import { sightingAlertKinds } from './sightings'
 import { socialAlertKinds } from './social'
+import { eventAlertKinds } from './volunteer-events'
 
 const kinds = {
+  ...badgeAlertKinds,
+  ...clinicAlertKinds,
+  ...competitionAlertKinds,
+  ...eventAlertKinds,
   ...listingAlertKinds,
   ...moderationAlertKinds,
   ...sightingAlertKinds,

@@ -1,17 +1,23 @@
 import { z } from 'zod'
 import { accountErrors } from './accounts'
 import { catErrors } from './cats'
+import { competitionErrors } from './competitions'
+import { decisionErrors } from './decisions'
 import { generalErrors } from './general'
 import { listingErrors } from './listings'
 import { messageErrors } from './messages'
 import { moderationErrors } from './moderation'
 import { photoErrors } from './photos'
 import { sightingErrors } from './sightings'
+import { eventErrors } from './volunteer-events'
 
 /** Every error code, with its HTTP status and what a person is told in each language. */
 export const errors = {
   ...accountErrors,
   ...catErrors,
+  ...competitionErrors,
+  ...decisionErrors,
+  ...eventErrors,
   ...generalErrors,
   ...listingErrors,
   ...messageErrors,

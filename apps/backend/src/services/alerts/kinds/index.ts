@@ -1,4 +1,5 @@
 import type { AlertKind } from '@whiskerhood/shared'
+import { communityAlertSources } from './community'
 import { listingAlertSources } from './listings'
 import { moderationAlertSources } from './moderation'
 import { sightingAlertSources } from './sightings'
@@ -6,6 +7,7 @@ import { socialAlertSources } from './social'
 import type { AlertSources } from './source'
 
 export const alertSources: AlertSources<AlertKind> = {
+  ...communityAlertSources,
   ...listingAlertSources,
   ...moderationAlertSources,
   ...sightingAlertSources,
