@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
+import { finishJobs } from './support/alerts'
 import { idsOf, outcomeOf, readAllPages } from './support/calls'
 import { addClinic, loggedAbout } from './support/community'
 import { northOf } from './support/listings'
+import { reportByAll } from './support/reports'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
@@ -93,9 +94,7 @@ it('leaves a hidden review out of the average, even when it is written again', a
   const { id: clinicId } = await addClinic(ruth)
   await tom.api.writeReview({ clinicId, stars: 5 })
   const { id: targetId } = await maya.api.writeReview({ clinicId, stars: 1, text: 'Buy my pills' })
-  for (const { api } of [tom, priya, ruth]) {
-    await api.createReport({ id: randomUUID(), targetType: 'review', targetId, reason: 'spam' })
-  }
+  await reportByAll([tom, priya, ruth], 'review', targetId)
   expect(idsOf(await guest.listReviews({ clinicId }))).not.toContain(targetId)
 
   await maya.api.deleteReview({ clinicId })
@@ -111,6 +110,23 @@ it('neither lists nor counts the review of a blocked member', async () => {
   expect(idsOf(await maya.api.listReviews({ clinicId }))).toEqual([])
   expect((await ratingOf(clinicId, maya.api)).reviewCount).toBe(0)
   expect((await ratingOf(clinicId)).reviewCount).toBe(1)
+})
+
+it("keeps a former member's review without their name, unless they delete it too", async () => {
+  const { id: clinicId } = await addClinic(ruth)
+  for (const [reviews, stars] of [
+    ['keep', 4],
+    ['delete', 1],
+  ] as const) {
+    const { api } = await server.member()
+    await api.writeReview({ clinicId, stars })
+    await api.deleteMe({ reviews })
+  }
+  await finishJobs(server)
+  expect((await maya.api.listReviews({ clinicId })).items).toMatchObject([
+    { author: null, stars: 4 },
+  ])
+  expect(await ratingOf(clinicId, maya.api)).toEqual({ avgRating: 4, reviewCount: 1 })
 })
 
 it('lets a moderator correct and remove a clinic, and records each once', async () => {

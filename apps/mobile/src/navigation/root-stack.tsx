@@ -5,11 +5,28 @@ import { DeleteAccountScreen } from '../screens/accounts/DeleteAccountScreen'
 import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
+import { BadgesScreen } from '../screens/badges/BadgesScreen'
 import { CatEditorScreen } from '../screens/cats/CatEditorScreen'
 import { CatHealthScreen } from '../screens/cats/CatHealthScreen'
 import { DailyLogScreen } from '../screens/cats/DailyLogScreen'
 import { VaccinationScreen } from '../screens/cats/VaccinationScreen'
 import { WeightScreen } from '../screens/cats/WeightScreen'
+import { ClinicScreen } from '../screens/clinics/ClinicScreen'
+import { EditClinicScreen } from '../screens/clinics/EditClinicScreen'
+import { MyRequestsScreen } from '../screens/clinics/MyRequestsScreen'
+import { PendingRequestsScreen } from '../screens/clinics/PendingRequestsScreen'
+import { RequestClinicScreen } from '../screens/clinics/RequestClinicScreen'
+import { ReviewScreen } from '../screens/clinics/ReviewScreen'
+import { CompetitionEditorScreen } from '../screens/competitions/CompetitionEditorScreen'
+import { CompetitionScreen } from '../screens/competitions/CompetitionScreen'
+import { CompetitionsScreen } from '../screens/competitions/CompetitionsScreen'
+import { EnterCompetitionScreen } from '../screens/competitions/EnterCompetitionScreen'
+import { ManageCompetitionsScreen } from '../screens/competitions/ManageCompetitionsScreen'
+import { EventEditorScreen } from '../screens/events/EventEditorScreen'
+import { EventScreen } from '../screens/events/EventScreen'
+import { EventsScreen } from '../screens/events/EventsScreen'
+import { ManageEventsScreen } from '../screens/events/ManageEventsScreen'
+import { RosterScreen } from '../screens/events/RosterScreen'
 import { AlertAreaScreen } from '../screens/listings/AlertAreaScreen'
 import { EditListingScreen } from '../screens/listings/EditListingScreen'
 import { ListingFormScreen } from '../screens/listings/ListingFormScreen'
@@ -19,6 +36,7 @@ import { SavedListingsScreen } from '../screens/listings/SavedListingsScreen'
 import { ConversationScreen } from '../screens/messages/ConversationScreen'
 import { MessagesScreen } from '../screens/messages/MessagesScreen'
 import { NewMessageScreen } from '../screens/messages/NewMessageScreen'
+import { AdoptionsScreen } from '../screens/moderation/AdoptionsScreen'
 import { CaseScreen } from '../screens/moderation/CaseScreen'
 import { HiddenItemsScreen } from '../screens/moderation/HiddenItemsScreen'
 import { ModerationLogScreen } from '../screens/moderation/ModerationLogScreen'
@@ -60,6 +78,7 @@ export const rootStack = createNativeStackNavigator({
   screens: {
     Tabs: tabs,
     City: { screen: CityScreen, options: rising },
+    Clinic: { screen: ClinicScreen, linking: 'clinics/:id' },
     Listing: { screen: ListingScreen, linking: 'listings/:id' },
     ListingForm: { screen: ListingFormScreen, linking: 'publish/:kind', options: rising },
     Pin: { screen: PinScreen, options: rising },
@@ -76,10 +95,13 @@ export const rootStack = createNativeStackNavigator({
       screens: {
         Activity: { screen: ActivityScreen, linking: 'activity' },
         AlertArea: { screen: AlertAreaScreen, linking: 'settings/alert-area', options: rising },
+        Badges: { screen: BadgesScreen, linking: 'badges' },
         Blocked: { screen: BlockedScreen, linking: 'settings/blocked' },
         CatEditor: { screen: CatEditorScreen, linking: 'cats/edit/:id?', options: rising },
         CatHealth: { screen: CatHealthScreen, linking: 'cats/:id' },
         ChangeEmail: { screen: ChangeEmailScreen, linking: 'settings/email', options: rising },
+        Competition: { screen: CompetitionScreen, linking: 'competitions/:id' },
+        Competitions: { screen: CompetitionsScreen, linking: 'competitions' },
         Compose: { screen: ComposeScreen, linking: 'compose', options: rising },
         DailyLog: { screen: DailyLogScreen, options: rising },
         DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
@@ -92,15 +114,21 @@ export const rootStack = createNativeStackNavigator({
         EditListing: { screen: EditListingScreen, linking: 'listings/:id/edit', options: rising },
         EditPost: { screen: EditPostScreen, options: rising },
         EditProfile: { screen: EditProfileScreen, linking: 'profile/edit', options: rising },
+        EnterCompetition: { screen: EnterCompetitionScreen, options: rising },
+        Event: { screen: EventScreen, linking: 'events/:id' },
+        Events: { screen: EventsScreen, linking: 'events' },
         Followers: { screen: FollowersScreen, linking: 'members/:id/followers' },
         Following: { screen: FollowingScreen, linking: 'members/:id/following' },
         Likes: { screen: LikesScreen, linking: 'posts/:id/likes' },
         Member: { screen: MemberScreen, linking: 'members/:id' },
         Messages: { screen: MessagesScreen, linking: 'messages' },
         MyListings: { screen: MyListingsScreen, linking: 'profile/listings' },
+        MyRequests: { screen: MyRequestsScreen, linking: 'clinic-requests' },
         NewMessage: { screen: NewMessageScreen, linking: 'messages/new' },
         Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
         Passkeys: { screen: PasskeysScreen, linking: 'settings/passkeys' },
+        RequestClinic: { screen: RequestClinicScreen, linking: 'clinics/request', options: rising },
+        Review: { screen: ReviewScreen, linking: 'clinics/:id/review', options: rising },
         SavedListings: { screen: SavedListingsScreen, linking: 'profile/saved' },
         Search: { screen: SearchScreen, linking: 'search' },
         Suspension: { screen: SuspensionScreen, linking: 'suspension' },
@@ -112,11 +140,22 @@ export const rootStack = createNativeStackNavigator({
     Moderators: {
       screenLayout: ({ children }) => <ModeratorsOnly>{children}</ModeratorsOnly>,
       screens: {
+        Adoptions: { screen: AdoptionsScreen, linking: 'moderation/adoptions' },
         Case: { screen: CaseScreen, linking: 'moderation/reports/:id' },
+        CompetitionEditor: { screen: CompetitionEditorScreen, options: rising },
+        EditClinic: { screen: EditClinicScreen, linking: 'clinics/:id/edit', options: rising },
+        EventEditor: { screen: EventEditorScreen, options: rising },
         HiddenItems: { screen: HiddenItemsScreen, linking: 'moderation/hidden' },
+        ManageCompetitions: {
+          screen: ManageCompetitionsScreen,
+          linking: 'moderation/competitions',
+        },
+        ManageEvents: { screen: ManageEventsScreen, linking: 'moderation/events' },
         Moderation: { screen: ModerationScreen, linking: 'moderation' },
         ModerationLog: { screen: ModerationLogScreen, linking: 'moderation/log' },
+        PendingRequests: { screen: PendingRequestsScreen, linking: 'moderation/clinic-requests' },
         ReportQueue: { screen: ReportQueueScreen, linking: 'moderation/reports' },
+        Roster: { screen: RosterScreen, linking: 'events/:id/roster' },
         SuspendedMembers: { screen: SuspendedMembersScreen, linking: 'moderation/suspended' },
       },
     },

@@ -3,13 +3,14 @@ import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { addJob } from '../../db/job-queue'
 import type { Parts } from '../../parts'
+import { releaseReviews } from '../clinics/reviews'
 import { closeCasesReportedOnlyBy, keepOpenCasesAgainst } from '../reports/departures'
 import { redeemCode } from './codes'
 
 type Wishes = Input<'deleteMe'>
 
 /** Ends the account's sign-ins and hides all that it made. Its address is free again at once. */
-async function closeAccount(tx: Queries, id: string, _wishes: Wishes): Promise<void> {
+async function closeAccount(tx: Queries, id: string, { reviews }: Wishes): Promise<void> {
   await tx.run(sql`
     WITH closed AS (UPDATE members SET deleted_at = now() WHERE id = ${id} RETURNING email),
       signed_out AS (DELETE FROM sessions WHERE member_id = ${id}),
@@ -21,6 +22,7 @@ async function closeAccount(tx: Queries, id: string, _wishes: Wishes): Promise<v
     WHERE photo_id IN (SELECT id FROM photos WHERE owner_id = ${id})`)
   await keepOpenCasesAgainst(tx, id)
   await closeCasesReportedOnlyBy(tx, id)
+  await releaseReviews(tx, id, { remove: reviews === 'delete' })
   await addJob(tx, 'purgeAccount', { id })
 }
 

@@ -14,6 +14,8 @@ interface Props {
   title: string
   /** Says who will read the reason. */
   hint?: string
+  /** A reason to start from. */
+  suggestion?: string
   confirmLabel: string
   isDestructive?: boolean
   /** Resolves with whether it worked. If not, the sheet stays, with its text. */
@@ -25,7 +27,9 @@ interface Props {
 export function ReasonSheet(props: Props) {
   const { subjectId, title, hint, confirmLabel, isDestructive, onSubmit, onClose } = props
   const { t } = useTranslation()
-  const { form, discardDraft } = useDraftForm(`reason/${subjectId}`, schema, { reason: '' })
+  const { form, discardDraft } = useDraftForm(`reason/${subjectId}`, schema, {
+    reason: props.suggestion ?? '',
+  })
 
   const submit = form.handleSubmit(async ({ reason }) => {
     if (!(await onSubmit(reason))) return

@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Moderation',
   notForYou: 'This screen is for moderators.',
+  community: 'Community',
   safety: 'Safety',
   urgent: 'Missing cat',
   urgentNotice: 'Reports have hidden a missing cat. If they are false, its owner is losing time.',

@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Moderación',
   notForYou: 'Esta pantalla es para el equipo de moderación.',
+  community: 'Comunidad',
   safety: 'Seguridad',
   urgent: 'Gato perdido',
   urgentNotice:

@@ -5,6 +5,7 @@ import { addToLists } from '../queries/cache'
 import { keys } from '../queries/keys'
 import { invalidate, queryClient } from '../queries/query-client'
 import type { AccountSocket } from '../socket'
+import { refreshSubjectOf } from './subjects'
 import type { AlertToggles } from './toggles'
 
 /** Shows a notification now, if the member has its toggle on. */
@@ -39,6 +40,7 @@ export function followAlerts(socket: AccountSocket, notify: Notify): void {
     void recountUnreadAlerts()
     addToLists(keys.alerts.list, alert, 'first')
     if (!isKnownAlert(alert)) return
+    refreshSubjectOf(alert)
     const { toggle, ...message } = describeAlert(alert, currentLanguage())
     if (toggle) notify(toggle, { id: notificationIdOf(alert), ...message })
   })

@@ -1,16 +1,46 @@
-import type { FeedScope } from '@whiskerhood/shared'
+import type { Area, FeedScope } from '@whiskerhood/shared'
 
 /** Every query key. Those that share a prefix hold data of one shape, and are changed together. */
 export const keys = {
+  adoptions: ['adoptions'],
   alertArea: ['alert-area'],
   alerts: {
     list: ['alerts', 'list'],
     unread: ['alerts', 'unread'],
   },
+  badges: {
+    all: ['badges'],
+    mine: ['badges', 'mine'],
+    of: (memberId: string) => ['badges', 'of', memberId],
+  },
   cats: { of: (memberId: string) => ['cats', memberId] },
+  clinics: {
+    all: ['clinics'],
+    lists: ['clinics', 'list'],
+    list: (area: Area, view: string) => ['clinics', 'list', area, view],
+    detail: (id: string) => ['clinics', 'detail', id],
+    reviews: (id: string) => ['clinics', 'reviews', id],
+    myRequests: ['clinics', 'my-requests'],
+    pendingRequests: ['clinics', 'pending-requests'],
+  },
   comments: {
     all: ['comments'],
     of: (postId: string) => ['comments', postId],
+  },
+  competitions: {
+    all: ['competitions'],
+    lists: ['competitions', 'list'],
+    list: (scope: string) => ['competitions', 'list', scope],
+    detail: (id: string) => ['competitions', 'detail', id],
+    gallery: (id: string) => ['competitions', 'gallery', id],
+    leaderboard: (id: string) => ['competitions', 'leaderboard', id],
+  },
+  events: {
+    all: ['events'],
+    lists: ['events', 'list'],
+    list: (scope: Area | string) => ['events', 'list', scope],
+    detail: (id: string) => ['events', 'detail', id],
+    roster: (id: string) => ['events', 'roster', id],
   },
   listings: {
     all: ['listings'],

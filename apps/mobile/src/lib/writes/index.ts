@@ -1,7 +1,10 @@
 import type { Write, WritesOf } from '../outbox/write'
 import { createAlertWrites } from './alert-writes'
 import { createCatWrites } from './cat-writes'
+import { createClinicWrites } from './clinic-writes'
+import { createCompetitionWrites } from './competition-writes'
 import type { WriteContext } from './context'
+import { createEventWrites } from './event-writes'
 import { createListingWrites } from './listing-writes'
 import { createMemberWrites } from './member-writes'
 import { createMessageWrites } from './message-writes'
@@ -10,6 +13,9 @@ import { createPostWrites } from './post-writes'
 const allWrites = (context: WriteContext) => ({
   ...createAlertWrites(context),
   ...createCatWrites(context),
+  ...createClinicWrites(context),
+  ...createCompetitionWrites(context),
+  ...createEventWrites(context),
   ...createListingWrites(context),
   ...createMemberWrites(context),
   ...createMessageWrites(context),

@@ -5,6 +5,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Siren from 'lucide-react-native/icons/siren'
 import UserX from 'lucide-react-native/icons/user-x'
 import { useTranslation } from 'react-i18next'
+import { CommunityTools } from '../../components/moderation/CommunityTools'
+import { QueueRow } from '../../components/moderation/QueueRow'
 import { Button } from '../../components/ui/Button'
 import { Notice } from '../../components/ui/Notice'
 import { Row, RowGroup } from '../../components/ui/Row'
@@ -17,9 +19,6 @@ export function ModerationScreen() {
   const navigation = useNavigation()
   const queue = useOpenCases()
   const urgent = queue.items.find(each => each.urgent)
-  const waiting = t(queue.hasMore ? 'moderation.queue.manyWaiting' : 'moderation.queue.waiting', {
-    count: queue.items.length,
-  })
 
   return (
     <Screen title={t('moderation.title')} scrolls>
@@ -35,10 +34,10 @@ export function ModerationScreen() {
       )}
       <Section title={t('moderation.safety')}>
         <RowGroup>
-          <Row
+          <QueueRow
+            queue={queue}
             icon={Flag}
             label={t('moderation.queue.title')}
-            detail={queue.isLoaded ? waiting : undefined}
             onPress={() => navigation.navigate('ReportQueue')}
           />
           <Row
@@ -58,6 +57,7 @@ export function ModerationScreen() {
           />
         </RowGroup>
       </Section>
+      <CommunityTools />
     </Screen>
   )
 }

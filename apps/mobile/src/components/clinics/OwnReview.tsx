@@ -1,0 +1,43 @@
+import type { ClinicDetail } from '@whiskerhood/shared'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
+import { useTranslation } from 'react-i18next'
+import { useDeleteReview, useUnsentReview } from '../../hooks/api/use-clinics'
+import { showMenu } from '../../store/overlays'
+import { useMember } from '../../store/session'
+import { showQueuedMenu } from '../outbox/queued-actions'
+import { QueuedStatus } from '../outbox/QueuedStatus'
+import { HiddenTag } from '../ui/HiddenTag'
+import { ReviewCard } from './ReviewCard'
+
+/** The member's review as they last wrote it, whether or not the server has it yet. */
+export function OwnReview({ clinic, onEdit }: { clinic: ClinicDetail; onEdit: () => void }) {
+  const { t } = useTranslation()
+  const author = useMember()
+  const queued = useUnsentReview(clinic.id)
+  const deletion = useDeleteReview(clinic.id)
+
+  const openMenu = () =>
+    showMenu([
+      { label: t('reviews.edit'), icon: Pencil, onPress: onEdit },
+      { label: t('reviews.delete'), icon: Trash, isDestructive: true, onPress: deletion.run },
+    ])
+
+  if (queued) {
+    return (
+      <ReviewCard
+        review={{ ...queued.payload, author, updatedAt: queued.queuedAt }}
+        onMenu={() => showQueuedMenu(queued)}
+      >
+        <QueuedStatus queued={queued} />
+      </ReviewCard>
+    )
+  }
+  return (
+    clinic.myReview && (
+      <ReviewCard review={clinic.myReview} onMenu={openMenu}>
+        {clinic.myReview.hidden && <HiddenTag />}
+      </ReviewCard>
+    )
+  )
+}

@@ -1,0 +1,24 @@
+import type { Clinic } from '@whiskerhood/shared'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../hooks/use-format'
+import { Text } from '../ui/Text'
+import { Stars } from './Stars'
+
+export function Rating({ clinic: { avgRating, reviewCount } }: { clinic: Clinic }) {
+  const { t } = useTranslation()
+  const format = useFormat()
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      {reviewCount > 0 && (
+        <>
+          <Text variant="smallStrong">{format.decimal(Math.round(avgRating * 10) / 10)}</Text>
+          <Stars count={Math.round(avgRating)} />
+        </>
+      )}
+      <Text variant="small" color="muted">
+        {reviewCount > 0 ? t('reviews.count', { count: reviewCount }) : t('reviews.none')}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,16 @@
+import { api } from '../../lib/api'
+import { keys } from '../../lib/queries/keys'
+import { invalidate } from '../../lib/queries/query-client'
+import { useAction } from './use-action'
+import { usePagedQuery } from './use-paged-query'
+
+export const useAdoptions = () =>
+  usePagedQuery(keys.adoptions, cursor => api.listAdoptions({ cursor }), {
+    staleTime: 0,
+    meta: { saved: 'never' },
+  })
+
+export const useDecideAdoption = (id: string) =>
+  useAction(({ isYes, reason }: { isYes: boolean; reason: string }) =>
+    api.decideAdoption({ id, confirmed: isYes, reason }).finally(() => invalidate(keys.adoptions))
+  )

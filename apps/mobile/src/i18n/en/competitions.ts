@@ -1,0 +1,82 @@
+export const competitions = {
+  title: 'Competitions',
+  one: 'Competition',
+  scopes: { open: 'Open', past: 'Past' },
+  stages: {
+    draft: 'Draft',
+    scheduled: 'Scheduled',
+    entries: 'Taking entries',
+    voting: 'Voting',
+    closed: 'Closed',
+  },
+  deadlines: {
+    draft: 'Planned for {{when}}',
+    scheduled: 'Entries open {{when}}',
+    entries: 'Enter by {{when}}',
+    voting: 'Vote by {{when}}',
+    closed: 'Ended {{when}}',
+  },
+  empty: {
+    open: {
+      title: 'No competition is open',
+      body: 'The next one will appear here. Keep the camera ready.',
+    },
+    past: { title: 'No past competitions', body: 'Winners are listed here once voting ends.' },
+    all: {
+      title: 'No competitions yet',
+      body: 'Give members a theme, and times to enter and vote.',
+    },
+  },
+}
+
+export const entries = {
+  one: 'Competition entry',
+  count_one: '{{count}} cat',
+  count_other: '{{count}} cats',
+  votes_one: '{{count}} vote',
+  votes_other: '{{count}} votes',
+  views: { gallery: 'Gallery', leaderboard: 'Leaderboard' },
+  rules: {
+    gallery: 'You have one vote, which you can change until voting ends.',
+    leaderboard: 'A tie goes to the cat that entered first.',
+  },
+  emptyTitle: 'No entries',
+  emptyBody: 'Your cat could be the first.',
+  emptyLateBody: 'Nobody entered this competition.',
+  enter: 'Enter a cat',
+  enterCat: 'Enter {{name}}',
+  whichCat: 'Which cat?',
+  photoOf: 'Photo of {{name}}',
+  whoSees: "Every member will see this photo, with {{name}}'s name and yours.",
+  yours: 'Your entry',
+  vote: 'Vote',
+  yourVote: 'Your vote',
+  winner: 'Winner',
+  options: 'Options for {{name}}',
+  viewOwner: "View {{name}}'s profile",
+  withdraw: 'Withdraw entry',
+  withdrawTitle: 'Take {{name}} out of the competition?',
+  withdrawBody: 'The photo is removed, and any votes are lost.',
+  remove: 'Remove entry',
+  removeHint: 'The owner reads this. The cat cannot enter this competition again.',
+  removed: 'Entry removed',
+}
+
+export const competitionEditor = {
+  manage: 'Manage competitions',
+  new: 'New competition',
+  edit: 'Edit competition',
+  theme: 'Theme',
+  visibility: 'Visibility',
+  visibilityHint: 'Members see a published competition once its entries open.',
+  published: 'Published',
+  saved: 'Competition saved',
+  deleted: 'Competition deleted',
+  steps: {
+    entries: 'Open entries now',
+    voting: 'Open voting now',
+    closed: 'End voting now',
+    deleted: 'Delete competition',
+  },
+  noWayBack: 'This cannot be undone.',
+}

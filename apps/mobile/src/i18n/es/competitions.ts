@@ -1,0 +1,85 @@
+export const competitions = {
+  title: 'Concursos',
+  one: 'Concurso',
+  scopes: { open: 'Abiertos', past: 'Anteriores' },
+  stages: {
+    draft: 'Borrador',
+    scheduled: 'Programado',
+    entries: 'Inscripción abierta',
+    voting: 'En votación',
+    closed: 'Cerrado',
+  },
+  deadlines: {
+    draft: 'Previsto para el {{when}}',
+    scheduled: 'Inscripción desde el {{when}}',
+    entries: 'Inscripción hasta el {{when}}',
+    voting: 'Vota hasta el {{when}}',
+    closed: 'Terminó el {{when}}',
+  },
+  empty: {
+    open: {
+      title: 'No hay concursos abiertos',
+      body: 'El próximo aparecerá aquí. Ten la cámara a mano.',
+    },
+    past: {
+      title: 'No hay concursos anteriores',
+      body: 'Los ganadores aparecen aquí al terminar la votación.',
+    },
+    all: {
+      title: 'Aún no hay concursos',
+      body: 'Propón un tema y unas fechas para inscribirse y votar.',
+    },
+  },
+}
+
+export const entries = {
+  one: 'Inscripción en un concurso',
+  count_one: '{{count}} gato',
+  count_other: '{{count}} gatos',
+  votes_one: '{{count}} voto',
+  votes_other: '{{count}} votos',
+  views: { gallery: 'Galería', leaderboard: 'Clasificación' },
+  rules: {
+    gallery: 'Tienes un voto y puedes cambiarlo hasta que termine la votación.',
+    leaderboard: 'En caso de empate, gana el gato que se inscribió antes.',
+  },
+  emptyTitle: 'Sin participantes',
+  emptyBody: 'Tu gato podría ser el primero.',
+  emptyLateBody: 'Nadie se inscribió en este concurso.',
+  enter: 'Inscribir un gato',
+  enterCat: 'Inscribir a {{name}}',
+  whichCat: '¿Qué gato?',
+  photoOf: 'Foto de {{name}}',
+  whoSees: 'Todos los miembros verán esta foto, con el nombre de {{name}} y el tuyo.',
+  yours: 'Tu gato',
+  vote: 'Votar',
+  yourVote: 'Tu voto',
+  winner: 'Primer puesto',
+  options: 'Opciones de {{name}}',
+  viewOwner: 'Ver el perfil de {{name}}',
+  withdraw: 'Retirar inscripción',
+  withdrawTitle: '¿Sacar a {{name}} del concurso?',
+  withdrawBody: 'Se quitará la foto y se perderán los votos.',
+  remove: 'Quitar inscripción',
+  removeHint: 'Quien lo inscribió leerá esto. El gato no podrá volver a este concurso.',
+  removed: 'Inscripción retirada',
+}
+
+export const competitionEditor = {
+  manage: 'Gestionar concursos',
+  new: 'Nuevo concurso',
+  edit: 'Editar concurso',
+  theme: 'Tema',
+  visibility: 'Visibilidad',
+  visibilityHint: 'Un concurso publicado se ve en cuanto se abre la inscripción.',
+  published: 'Publicado',
+  saved: 'Concurso guardado',
+  deleted: 'Concurso eliminado',
+  steps: {
+    entries: 'Abrir la inscripción ya',
+    voting: 'Abrir la votación ya',
+    closed: 'Cerrar la votación ya',
+    deleted: 'Eliminar concurso',
+  },
+  noWayBack: 'No se puede deshacer.',
+}

@@ -1,0 +1,87 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
+import { openURL } from 'expo-linking'
+import Phone from 'lucide-react-native/icons/phone'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ClinicFacts } from '../../components/clinics/ClinicFacts'
+import { ClinicMenuButton } from '../../components/clinics/ClinicMenuButton'
+import { OthersReview } from '../../components/clinics/OthersReview'
+import { OwnReview } from '../../components/clinics/OwnReview'
+import { Button } from '../../components/ui/Button'
+import { CardBones } from '../../components/ui/CardBones'
+import { PagedList } from '../../components/ui/PagedList'
+import { QueryView, shownData } from '../../components/ui/QueryView'
+import { Screen } from '../../components/ui/Screen'
+import { Section } from '../../components/ui/Section'
+import { Text } from '../../components/ui/Text'
+import { useClinic, useOthersReviews, useUnsentReview } from '../../hooks/api/use-clinics'
+import { refreshingAlso } from '../../hooks/api/use-paged-query'
+import { useAsMember } from '../../hooks/use-as-member'
+import { showError } from '../../store/overlays'
+import { useMember } from '../../store/session'
+
+export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const asMember = useAsMember()
+  const isModerator = useMember()?.role === 'moderator'
+  const { id } = route.params
+  const query = useClinic(id)
+  const reviews = refreshingAlso(useOthersReviews(id), query)
+  const shown = shownData(query)
+  const phone = shown?.phone
+  const hasReviewed = Boolean(useUnsentReview(id) ?? shown?.myReview)
+
+  const review = () => asMember(() => navigation.navigate('Review', { id }))
+
+  const footer = (
+    <View className="flex-row gap-2.5">
+      {phone && (
+        <Button
+          variant="outline"
+          icon={Phone}
+          label={t('clinics.call')}
+          onPress={() => openURL(`tel:${phone}`).catch(showError)}
+        />
+      )}
+      <Button
+        className="flex-1"
+        label={t(hasReviewed ? 'reviews.edit' : 'reviews.write')}
+        onPress={review}
+      />
+    </View>
+  )
+
+  return (
+    <Screen
+      title={t('clinics.one')}
+      actions={shown && isModerator && <ClinicMenuButton id={id} />}
+      footer={shown && footer}
+    >
+      <QueryView query={query} bones={<CardBones isAlone />}>
+        {clinic => (
+          <PagedList
+            list={reviews}
+            header={
+              <>
+                <View className="gap-4 pb-2 pt-1">
+                  <ClinicFacts clinic={clinic} />
+                  <Section title={t('reviews.title')} />
+                </View>
+                <OwnReview clinic={clinic} onEdit={review} />
+              </>
+            }
+            renderItem={each => <OthersReview review={each} />}
+            empty={
+              !hasReviewed && (
+                <Text color="muted" className="py-6 text-center">
+                  {t('reviews.empty')}
+                </Text>
+              )
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  )
+}
