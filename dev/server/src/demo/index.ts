@@ -1,12 +1,15 @@
 import type { Stack } from '../stack'
 import { addCats } from './cats'
+import { addClinics } from './clinics'
+import { addCompetitions } from './competitions'
+import { addEvents } from './events'
 import { addListings } from './listings'
 import { addMessages } from './messages'
 import { addPosts } from './posts'
 import { openTown } from './town'
 
 /** In order: a scene may use what an earlier one made. */
-const scenes = [addPosts, addCats, addListings, addMessages]
+const scenes = [addPosts, addCats, addListings, addMessages, addClinics, addCompetitions, addEvents]
 
 /** Fills an empty database. One that has any member, demo or real, is left alone. */
 export async function addDemoTown(stack: Stack, photosDir?: string): Promise<void> {
