@@ -37,7 +37,10 @@ export const conversationEndpoints = {
     method: 'GET',
     path: '/conversations',
     access: 'member',
-    input: pageInput.extend({ scope: z.enum(['all', 'unread']).default('all') }),
+    input: pageInput.extend({
+      scope: z.enum(['all', 'unread']).default('all'),
+      listingId: idField.optional(),
+    }),
     output: pageOf(conversationSchema),
   },
   getConversation: {

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { EndpointGroup } from './endpoint'
 import { idField, instantField, optionalText, textField } from './fields'
+import { listingCardSchema } from './listings'
 import { pageInput, pageOf } from './paging'
 import { photoSchema } from './photos'
 import { explain } from './validation'
@@ -24,6 +25,7 @@ export const messageSchema = z
     recipientId: idField,
     text: z.string(),
     photo: photoSchema.nullable(),
+    listing: listingCardSchema.nullable(),
     sentAt: instantField,
     readAt: instantField.nullable(),
     deletedAt: instantField
@@ -47,6 +49,7 @@ export const messageEndpoints = {
         recipientId: idField,
         text: optionalText(textField({ max: MAX_MESSAGE_LENGTH })),
         photoId: idField.nullish(),
+        listingId: idField.nullish(),
       })
       .refine(
         ({ text, photoId }) => Boolean(text ?? photoId),

@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag'
+import { listingCardOf } from '../listings/columns'
 import { photosOf } from '../photos/columns'
 
 const photos = photosOf('messages', 'm.id')
@@ -16,7 +17,8 @@ export function messageColumns(viewerId: string): Sql {
   const hasContent = sql`m.deleted_at IS NULL AND NOT ${isHidden}`
   return sql`${plainColumns}, ${isHidden} AS hidden,
     CASE WHEN ${hasContent} THEN m.text ELSE '' END AS text,
-    CASE WHEN ${hasContent} THEN ${photos} -> 0 END AS photo`
+    CASE WHEN ${hasContent} THEN ${photos} -> 0 END AS photo,
+    CASE WHEN ${hasContent} THEN ${listingCardOf(viewerId, 'm.listing_id')} END AS listing`
 }
 
 /** Whether `messages m` waits to be read by the member of `conversation_members mine`. */

@@ -2,6 +2,7 @@ import type { Conversation, Input, Page } from '@whiskerhood/shared'
 import sql, { empty } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { newestFirst, paging } from '../../db/paging'
+import { conversationsAbout } from '../listings/in-messages'
 import { memberSummaryOf } from '../members/summary'
 import { memberExists, memberVisibleTo } from '../visibility'
 import { isUnread, messageColumns } from './columns'
@@ -32,7 +33,7 @@ type Listed = Conversation & { lastMessageAt: string }
 export async function listConversations(
   db: Queries,
   viewerId: string,
-  { scope, ...input }: Input<'listConversations'>
+  { scope, listingId, ...input }: Input<'listConversations'>
 ): Promise<Page<Conversation>> {
   const page = paging<Listed>(newestFirst('c.last_message_at', 'c.id', 'lastMessageAt'), input)
   const conversations = await db.all<Listed>(sql`
@@ -45,6 +46,7 @@ export async function listConversations(
     WHERE c.member_id = ${viewerId} AND c.last_seq > mine.cleared_seq
       AND ${memberExists('c.other_id')} AND ${page.after}
       ${scope === 'unread' ? sql`AND EXISTS (SELECT FROM messages m WHERE ${isUnread})` : empty}
+      ${listingId ? sql`AND c.id IN (${conversationsAbout(listingId)})` : empty}
     ORDER BY ${page.orderBy} LIMIT ${page.size}`)
   return page.toPage(conversations)
 }

@@ -3,6 +3,7 @@ import pg from 'pg'
 import sql from 'sql-template-tag'
 import type { Database, Queries } from '../../db/database'
 import type { Parts } from '../../parts'
+import { attachableListing, isAboutLostCat } from '../listings/in-messages'
 import { setPhotos } from '../photos/attachments'
 import { createOnce } from '../safe-repeats'
 import { memberVisibleTo } from '../visibility'
@@ -11,10 +12,11 @@ import { messageColumns } from './columns'
 type Draft = Input<'sendMessage'>
 
 /** How long a message stays unread before its recipient is mailed. */
-const mailDelay = sql`interval '10 minutes'`
+const mailDelay = sql`CASE WHEN ${isAboutLostCat('c.id', 'c.listing_id')}
+  THEN interval '1 minute' ELSE interval '10 minutes' END`
 
 /** One statement locks the conversation's row, numbers the message and stores it. */
-const append = (db: Queries, senderId: string, { id, recipientId, text }: Draft) =>
+const append = (db: Queries, senderId: string, { id, recipientId, text, listingId }: Draft) =>
   db.first<Message>(sql`
     WITH c AS (
       UPDATE conversations c SET last_seq = last_seq + 1, last_message_at = clock_timestamp()
@@ -22,12 +24,13 @@ const append = (db: Queries, senderId: string, { id, recipientId, text }: Draft)
       WHERE c.id = conversation_between(${senderId}, recipient.id)
         AND ${memberVisibleTo(senderId, 'recipient.id')}
         AND NOT EXISTS (SELECT FROM messages WHERE id = ${id})
-      RETURNING c.*
+      RETURNING c.*,
+        ${listingId && attachableListing(listingId, senderId, recipientId)}::uuid AS listing_id
     ), m AS (
       INSERT INTO messages
-        (id, conversation_id, seq, sender_id, recipient_id, text, created_at, mail_due_at)
+        (id, conversation_id, seq, sender_id, recipient_id, text, listing_id, created_at, mail_due_at)
       SELECT ${id}, c.id, c.last_seq, ${senderId}, ${recipientId}, ${text ?? ''},
-        c.last_message_at, c.last_message_at + ${mailDelay}
+        c.listing_id, c.last_message_at, c.last_message_at + ${mailDelay}
       FROM c RETURNING *
     )
     SELECT ${messageColumns(senderId)} FROM m`)
