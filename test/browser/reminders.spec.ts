@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
 import { pick } from './support/pickers'
 import { recordedPush, tapNotification } from './support/push-recorder'
-import { answerDialog, button, field, heading, text } from './support/screen'
+import { answerDialog, button, field, heading, option, text } from './support/screen'
 
 /** Its clocks never change, and stand at 09:00 when those of UTC stand at 03:30. */
 const timezoneId = 'Asia/Kolkata'

@@ -5,7 +5,7 @@ import { explain } from './validation'
 
 export const MAX_CAT_NAME_LENGTH = 40
 export const MAX_BREED_LENGTH = 60
-export const MAX_AGE_YEARS = 40
+const MAX_AGE_YEARS = 40
 
 export const editIdField = idField.optional().meta({
   description: 'An id for this edit. Repeating it changes nothing, so it cannot undo a later one.',

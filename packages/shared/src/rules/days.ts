@@ -22,7 +22,16 @@ export const localDay = (moment: Date): Day =>
 export const localClockTime = (moment: Date): ClockTime => moment.toTimeString().slice(0, 5)
 
 /** The moment at which this device's clock shows that time on that day. */
-export const localMoment = (day: Day, time: ClockTime) => new Date(`${day}T${time}:00`)
+export function localMoment(day: Day, time: ClockTime): Date {
+  const shown = new Date(`${day}T${time}:00Z`)
+  return new Date(
+    shown.getUTCFullYear(),
+    shown.getUTCMonth(),
+    shown.getUTCDate(),
+    shown.getUTCHours(),
+    shown.getUTCMinutes()
+  )
+}
 
 export const today = (): Day => localDay(new Date())
 

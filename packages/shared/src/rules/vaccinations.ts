@@ -5,7 +5,7 @@ const REMINDER_TIME = '09:00'
 const REMINDER_DAYS = [7, 1]
 
 /** iOS holds 64 scheduled notifications for an app. */
-export const MAX_REMINDERS = 60
+const MAX_REMINDERS = 60
 
 interface Dose {
   catId: string

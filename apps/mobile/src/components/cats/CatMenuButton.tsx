@@ -18,9 +18,9 @@ export function CatMenuButton({ cat }: { cat: OwnCat }) {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     })
-    if (!isSure || !(await deleteRecord(cat))) return
+    if (!isSure) return
     navigation.goBack()
-    showToast(t('cats.deleted'))
+    if (await deleteRecord(cat)) showToast(t('cats.deleted'))
   }
 
   const openMenu = () =>

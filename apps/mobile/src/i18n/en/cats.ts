@@ -9,7 +9,8 @@ export const cats = {
   deleteBody: 'All vaccinations, weights, daily logs and reminders go too. This cannot be undone.',
   deleted: 'Cat deleted',
   emptyTitle: 'Add your first cat',
-  emptyBody: 'Keep vaccinations, weight and daily notes in one place, with a reminder before each booster.',
+  emptyBody:
+    'Keep vaccinations, weight and daily notes in one place, with a reminder before each booster.',
   guestTitle: 'Sign in to add your cats',
   noneToPick: 'You have not added a cat yet.',
   name: 'Name',
@@ -19,6 +20,7 @@ export const cats = {
   isPublicDetail: 'Health records are always yours alone.',
   private: 'Private',
   onlyHere: 'Only on this phone',
+  unsentDeletion: 'Delete: {{text}}',
   health: 'Health records',
 }
 

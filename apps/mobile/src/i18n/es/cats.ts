@@ -9,7 +9,8 @@ export const cats = {
   deleteBody: 'También se borran sus vacunas, pesos, diario y recordatorios. No se puede deshacer.',
   deleted: 'Ficha eliminada',
   emptyTitle: 'Añade tu primer gato',
-  emptyBody: 'Guarda vacunas, peso y notas diarias en un solo sitio, con un aviso antes de cada refuerzo.',
+  emptyBody:
+    'Guarda vacunas, peso y notas diarias en un solo sitio, con un aviso antes de cada refuerzo.',
   guestTitle: 'Inicia sesión para añadir tus gatos',
   noneToPick: 'Aún no has añadido ningún gato.',
   name: 'Nombre',
@@ -19,6 +20,7 @@ export const cats = {
   isPublicDetail: 'Los datos de salud solo los ves tú.',
   private: 'Privado',
   onlyHere: 'Solo en este teléfono',
+  unsentDeletion: 'Eliminar: {{text}}',
   health: 'Datos de salud',
 }
 
@@ -59,7 +61,8 @@ export const vaccination = {
   dueIn_one: 'toca mañana',
   dueIn_other: 'toca en {{count}} días',
   wasDue: 'tocaba el {{day}}',
-  notScheduled: 'El teléfono no ha podido programar un recordatorio. Las dosis pendientes se ven en Mis gatos.',
+  notScheduled:
+    'El teléfono no ha podido programar un recordatorio. Las dosis pendientes se ven en Mis gatos.',
 }
 
 export const weight = {

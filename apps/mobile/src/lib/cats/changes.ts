@@ -31,8 +31,9 @@ const findCurrent = (records: Records, record: OwnRecord) =>
     : undefined)
 
 function changeLog(current: DailyLog, { action, record, edits }: Change<DailyLog>): DailyLog {
-  if (action === 'add')
-    return current.id === record.id ? current : { ...current, ...mergeLogs(current, record) }
+  // Under the new id, later changes reach it even if another phone has deleted the one it joins.
+  if (action === 'add' && current.id !== record.id)
+    return { ...record, ...mergeLogs(current, record) }
   const { note } = { ...record, ...edits }
   return { ...current, ...edits, note: mergeNotes(current.note, record.note, note) }
 }

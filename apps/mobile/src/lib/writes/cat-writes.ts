@@ -1,4 +1,5 @@
 import { hasErrorCode, type DailyLog, type Vaccination, type Weight } from '@whiskerhood/shared'
+import { currentLanguage, i18n } from '../../i18n'
 import type { Change } from '../cats/changes'
 import type { HealthEntry, OwnCat, OwnRecord } from '../cats/records'
 import { defineWrite, type Write } from '../outbox/write'
@@ -9,7 +10,7 @@ export const catLane = (catId: string) => `cat/${catId}`
 
 type RecordWrite<Changed> = Pick<Write<Change<Changed>>, 'label' | 'release'> &
   Record<Change['action'], (change: Change<Changed>) => Promise<unknown>> & {
-    text: (record: Changed) => string | undefined
+    text: (record: Changed) => string
   }
 
 const keyOf = ({ record: { id, catId } }: Change<HealthEntry>) => ({ id, catId })
@@ -26,7 +27,10 @@ export function createCatWrites({ api, photos, catRecords }: WriteContext) {
   const recordWrite = <Changed extends OwnRecord>(write: RecordWrite<Changed>) =>
     defineWrite<Change<Changed>>({
       label: write.label,
-      text: ({ record, edits }) => write.text({ ...record, ...edits }),
+      text({ action, record, edits }) {
+        const text = write.text({ ...record, ...edits })
+        return action === 'delete' ? i18n.t('cats.unsentDeletion', { text }) : text
+      },
       lane: ({ record }) => catLane(record.kind === 'cat' ? record.id : record.catId),
       async send(change) {
         await write[change.action](change).catch((error: unknown) => {
@@ -68,7 +72,7 @@ export function createCatWrites({ api, photos, catRecords }: WriteContext) {
 
     weight: recordWrite<Weight>({
       label: 'weight.tab',
-      text: ({ grams }) => `${grams / 1000} kg`,
+      text: ({ grams }) => `${(grams / 1000).toLocaleString(currentLanguage())} kg`,
       add: ({ record }) => api.createWeight(record),
       edit: change => api.editWeight(editOf(change)),
       delete: change => api.deleteWeight(keyOf(change)),
@@ -76,7 +80,7 @@ export function createCatWrites({ api, photos, catRecords }: WriteContext) {
 
     dailyLog: recordWrite<DailyLog>({
       label: 'dailyLog.tab',
-      text: log => log.note ?? undefined,
+      text: log => log.note ?? i18n.t(`dailyLog.appetites.${log.appetite}`),
       add: ({ record }) => api.createDailyLog(record),
       edit: change => api.editDailyLog({ ...editOf(change), seenNote: change.record.note }),
       delete: change => api.deleteDailyLog(keyOf(change)),
