@@ -232,7 +232,14 @@ it("shares a listing to the feed as a card that follows the listing's fate", asy
   const maya = await server.member()
   const { id, photos } = await addListing(maya, { name: 'Biscuit', ...byPhone })
   const post = await addPost(tom, { listingId: id })
-  const card = { id, kind: 'missing', name: 'Biscuit', areaLabel: 'Southville', photo: photos[0] }
+  const card = {
+    id,
+    authorId: maya.id,
+    kind: 'missing',
+    name: 'Biscuit',
+    areaLabel: 'Southville',
+    photo: photos[0],
+  }
   expect(post.listing).toEqual({ ...card, status: 'open' })
 
   await maya.api.setListingStatus({ id, status: 'found' })

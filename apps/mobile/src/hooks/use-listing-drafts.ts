@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import type { ListingKind } from '@whiskerhood/shared'
 import { useStore } from 'zustand'
 import { i18n } from '../i18n'
-import { emptyDraft, isWorthKeeping, type ListingDraft } from '../lib/listings/form'
+import { draftOf, emptyDraft, isWorthKeeping, type ListingDraft } from '../lib/listings/form'
 import { isLocal } from '../lib/photos/local-photos'
 import { confirm } from '../store/overlays'
 import { currentAccount, useAccount } from '../store/session'
 import { saveDraft } from './use-draft'
+import type { QueuedWrite } from './use-outbox'
 
 const PREFIX = 'listing/'
 
@@ -70,5 +71,18 @@ export function useOpenCopy() {
       saveDraft(draftKeyOf(name), { ...empty, ...(await copy()) })
     }
     navigation.navigate('ListingForm', name)
+  }
+}
+
+/** Turns a listing that the server refused back into a draft, in place of the screen that shows it. */
+export function useReopenRefused() {
+  const navigation = useNavigation()
+  return async ({ order, payload }: QueuedWrite<'listing'>) => {
+    const { drafts, outbox, photos } = currentAccount()
+    const name = { kind: payload.kind, copyOf: payload.id }
+    const copies = await Promise.all(payload.photos.map(photo => photos.borrow(photo)))
+    await drafts.save(draftKeyOf(name), { ...draftOf(payload), photos: copies })
+    navigation.dispatch(StackActions.replace('ListingForm', name))
+    await outbox.discard(order)
   }
 }

@@ -8,6 +8,8 @@ interface Line {
   minutesAgo: number
   text?: string
   picture?: Drawing
+  /** The cat whose listing, by the recipient, the message carries. */
+  about?: string
   isUnread?: true
 }
 
@@ -21,6 +23,7 @@ const conversations: { between: [Resident, Resident]; lines: Line[] }[] = [
       {
         by: 'priya',
         minutesAgo: 14,
+        about: 'Biscuit',
         text: 'I think he is under our decking. Ginger, with a white chin?',
       },
       { by: 'maya', minutesAgo: 12, text: 'That sounds like him! Could you send a photo?' },
@@ -67,7 +70,12 @@ const conversations: { between: [Resident, Resident]; lines: Line[] }[] = [
   {
     between: ['tom', 'kwame'],
     lines: [
-      { by: 'tom', minutesAgo: 2 * DAY, text: 'Is Professor used to living with another cat?' },
+      {
+        by: 'tom',
+        minutesAgo: 2 * DAY,
+        about: 'Professor',
+        text: 'Is Professor used to living with another cat?',
+      },
       {
         by: 'kwame',
         minutesAgo: DAY,
@@ -92,11 +100,13 @@ const conversations: { between: [Resident, Resident]; lines: Line[] }[] = [
 async function addLine(town: Town, to: Resident, line: Line): Promise<void> {
   const [sender, recipient] = [town.residents[line.by], town.residents[to]]
   const photo = line.picture && (await town.picture(sender, line.picture, 'private'))
+  const listings = line.about ? (await recipient.api.listMyListings({})).items : []
   const { id, conversationId, seq } = await sender.api.sendMessage({
     id: randomUUID(),
     recipientId: recipient.id,
     text: line.text,
     photoId: photo?.id,
+    listingId: listings.find(listing => listing.name === line.about)?.id,
   })
   await town.backdate('messages', id, line.minutesAgo)
   if (!line.isUnread) await recipient.api.markConversationRead({ conversationId, seq })

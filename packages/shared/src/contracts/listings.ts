@@ -11,7 +11,7 @@ import { pageInput, pageOf } from './paging'
 import { photoSchema } from './photos'
 import { pointSchema } from './places'
 
-const listingHead = z.object({
+export const listingHead = z.object({
   id: idField,
   kind: z.enum(listingKinds),
   status: z.enum(listingStatuses),
@@ -19,9 +19,11 @@ const listingHead = z.object({
   areaLabel: z.string(),
 })
 
-/** A listing as shown inside something else: a post, a message or an alert. */
+export type ListingHead = z.infer<typeof listingHead>
+
+/** A listing as shown inside something else, such as a post or a message. */
 export const listingCardSchema = listingHead
-  .extend({ photo: photoSchema })
+  .extend({ authorId: idField, photo: photoSchema })
   .meta({ id: 'ListingCard' })
 
 export type ListingCard = z.infer<typeof listingCardSchema>

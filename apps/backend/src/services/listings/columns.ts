@@ -32,7 +32,7 @@ export const listingColumns = (viewer: ViewerId): Sql => sql`${summaryColumns(vi
 export const listingCardOf = (viewer: ViewerId, column: string): Sql => sql`
   CASE WHEN ${raw(column)} IS NOT NULL THEN (
     SELECT row_to_json(card) FROM (
-      SELECT listing.id, listing.kind, listing.status, listing.name,
+      SELECT listing.id, listing.kind, listing.status, listing.name, listing.author_id AS "authorId",
         listing.area_label AS "areaLabel", ${photosOf('listings', 'listing.id')} -> 0 AS photo
       FROM listings listing WHERE listing.id = ${raw(column)} AND ${visibleTo(viewer, 'listing')}
     ) card

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { deleteRecord } from '../../hooks/cat-changes'
 import type { OwnCat } from '../../lib/cats/records'
 import { confirm, showMenu, showToast } from '../../store/overlays'
+import { useCatListingItems } from '../listings/use-cat-listing-items'
 import { IconButton } from '../ui/IconButton'
 
 export function CatMenuButton({ cat }: { cat: OwnCat }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const listingItems = useCatListingItems(cat)
 
   async function remove() {
     const isSure = await confirm({
@@ -24,7 +26,10 @@ export function CatMenuButton({ cat }: { cat: OwnCat }) {
   }
 
   const openMenu = () =>
-    showMenu([{ label: t('cats.delete'), icon: Trash, isDestructive: true, onPress: remove }])
+    showMenu([
+      ...listingItems,
+      { label: t('cats.delete'), icon: Trash, isDestructive: true, onPress: remove },
+    ])
 
   return <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />
 }

@@ -7,6 +7,7 @@ import type { ShownMessage } from '../../lib/chat/shown-messages'
 import { summaryOf } from '../../lib/chat/wording'
 import { viewPhotos } from '../../store/overlays'
 import type { ColorRole } from '../../theme/tokens'
+import { ListingCardLink } from '../listings/ListingCardLink'
 import { aspectRatioOf } from '../photos/PhotoGrid'
 import { PhotoImage } from '../photos/PhotoImage'
 import { LinkedText } from '../ui/LinkedText'
@@ -44,7 +45,7 @@ function Stamp({
 export function MessageBubble({ memberId, message }: { memberId: string; message: ShownMessage }) {
   const { t } = useTranslation()
   const openMenu = useMessageMenu(memberId, message)
-  const { photo } = message
+  const { photo, listing } = message
   const isOwn = message.status !== 'received'
   const isRemoved = message.hidden || message.deletedAt !== null
   const look = isRemoved ? looks.removed : looks[isOwn ? 'own' : 'theirs']
@@ -53,6 +54,7 @@ export function MessageBubble({ memberId, message }: { memberId: string; message
 
   return (
     <View className={clsx('gap-1', isOwn ? 'items-end pl-12' : 'items-start pr-12')}>
+      {listing && <ListingCardLink listing={listing} className="w-[270px] max-w-full" />}
       {photo && (
         <Pressable
           role="button"

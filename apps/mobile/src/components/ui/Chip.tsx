@@ -12,12 +12,15 @@ interface Props {
   icon?: LucideIcon
   /** Shows that it opens a list of choices. */
   hasMenu?: boolean
+  /** Without an outline, for a choice that matters less than those around it. */
+  isPlain?: boolean
   role?: 'button' | 'radio' | 'checkbox'
   'aria-label'?: string
 }
 
-export function Chip({ label, onPress, isOn, icon, hasMenu, role = 'button', ...aria }: Props) {
-  const color = isOn ? 'link' : 'ink'
+export function Chip(props: Props) {
+  const { label, onPress, isOn, icon, hasMenu, isPlain, role = 'button', ...aria } = props
+  const color = isOn ? 'link' : isPlain ? 'muted' : 'ink'
   return (
     <Pressable
       {...aria}
@@ -28,8 +31,11 @@ export function Chip({ label, onPress, isOn, icon, hasMenu, role = 'button', ...
     >
       <View
         className={clsx(
-          'flex-row items-center gap-1.5 rounded-sheet border px-3 py-[7px]',
-          isOn ? 'border-primary bg-primary/15' : 'border-hairline bg-card'
+          'flex-row items-center gap-1.5',
+          !isPlain && [
+            'rounded-sheet border px-3 py-[7px]',
+            isOn ? 'border-primary bg-primary/15' : 'border-hairline bg-card',
+          ]
         )}
       >
         {icon && <Icon of={icon} size={15} color={color} />}

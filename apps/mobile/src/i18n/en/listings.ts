@@ -42,6 +42,8 @@ export const listings = {
   shareToFeed: 'Share to the feed',
   copyLink: 'Copy the link',
   message: 'Message',
+  messageNamed: 'Message {{name}}',
+  detach: 'Leave out the listing',
   call: 'Call',
   matches: 'Possible matches',
   matchesBody: 'The place, day and coat could fit. Compare the photos to be sure.',
@@ -60,7 +62,7 @@ export const listingFilters = {
   more_other: 'More · {{count}}',
   moreTitle: 'More filters',
   status: 'Status: {{name}}',
-  anyStatus: 'Any status',
+  anyStatus: 'All',
   orders: { nearest: 'Nearest first', newest: 'Newest first' },
   commonBreeds: 'Common breeds',
   typeBreed: 'Or type any breed',
@@ -75,11 +77,13 @@ export const listingFilters = {
 export const listingForm = {
   adoption: {
     title: 'List a cat for adoption',
+    fromCat: 'List for adoption',
     example: 'What are they like, and what kind of home would suit them?',
     pin: 'Where is the cat?',
   },
   missing: {
     title: 'Report a missing cat',
+    fromCat: 'Report missing',
     example: 'Markings, a collar, and what someone who sees them should do',
     pin: 'Where were they last seen?',
     day: 'Last seen on',
@@ -95,7 +99,6 @@ export const listingForm = {
   whichCat: 'Which cat?',
   linkedCat: 'From My Cats',
   unlinkCat: 'Unlink {{name}}',
-  reportMissing: 'Report missing',
   photos: 'Photos',
   name: 'Name (optional)',
   description: 'Description',
@@ -124,6 +127,8 @@ export const myListings = {
   emptyTitle: 'Nothing published yet',
   emptyBody: 'Report a missing or found cat, or look for a new home for one.',
   draft: 'Draft',
+  conversations: 'Conversations',
+  noConversations: 'No conversations about it',
   endings: {
     adopted: {
       action: 'Mark as adopted',

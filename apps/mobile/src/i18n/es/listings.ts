@@ -42,6 +42,8 @@ export const listings = {
   shareToFeed: 'Compartir en Inicio',
   copyLink: 'Copiar el enlace',
   message: 'Escribir',
+  messageNamed: 'Escribir a {{name}}',
+  detach: 'Quitar el anuncio',
   call: 'Llamar',
   matches: 'Posibles coincidencias',
   matchesBody: 'El lugar, el día y el pelaje podrían encajar. Compara las fotos para asegurarte.',
@@ -60,7 +62,7 @@ export const listingFilters = {
   more_other: 'Más · {{count}}',
   moreTitle: 'Más filtros',
   status: 'Estado: {{name}}',
-  anyStatus: 'Cualquier estado',
+  anyStatus: 'Todos',
   orders: { nearest: 'Más cercanos', newest: 'Más recientes' },
   commonBreeds: 'Razas habituales',
   typeBreed: 'O escribe cualquier raza',
@@ -75,11 +77,13 @@ export const listingFilters = {
 export const listingForm = {
   adoption: {
     title: 'Dar un gato en adopción',
+    fromCat: 'Dar en adopción',
     example: '¿Cómo es y qué tipo de hogar le iría bien?',
     pin: '¿Dónde está el gato?',
   },
   missing: {
     title: 'He perdido un gato',
+    fromCat: 'Avisar de que se ha perdido',
     example: 'Sus marcas, si lleva collar y qué debe hacer quien lo vea',
     pin: '¿Dónde se le vio por última vez?',
     day: 'Visto por última vez el',
@@ -95,7 +99,6 @@ export const listingForm = {
   whichCat: '¿Qué gato?',
   linkedCat: 'De Mis gatos',
   unlinkCat: 'Desvincular a {{name}}',
-  reportMissing: 'Se ha perdido',
   photos: 'Fotos',
   name: 'Nombre (opcional)',
   description: 'Descripción',
@@ -125,6 +128,8 @@ export const myListings = {
   emptyTitle: 'Aún no has publicado nada',
   emptyBody: 'Avisa de un gato perdido o encontrado, o búscale un nuevo hogar a uno.',
   draft: 'Borrador',
+  conversations: 'Conversaciones',
+  noConversations: 'Sin conversaciones',
   endings: {
     adopted: {
       action: 'Ya tiene hogar',

@@ -1,4 +1,5 @@
 import { localDay, type Day, type MemberSummary, type Message } from '@whiskerhood/shared'
+import type { ShownCard } from '../listings/card'
 import type { Queued } from '../outbox/write'
 import type { AnyPhoto } from '../photos/local-photos'
 import { hasOlder, isIncoming, type Thread } from './thread'
@@ -7,6 +8,7 @@ import { hasOlder, isIncoming, type Thread } from './thread'
 interface MessageContent {
   text: string
   photo: AnyPhoto | null
+  listing: ShownCard | null
 }
 
 export interface OutgoingMessage extends MessageContent {

@@ -1,4 +1,5 @@
 import {
+  describeBreed,
   explain,
   listingBasics,
   listingKinds,
@@ -13,6 +14,7 @@ import {
 } from '@whiskerhood/shared'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
+import { currentLanguage } from '../../i18n'
 import type { AnyPhoto } from '../photos/local-photos'
 
 export const listingFormSchema = listingBasics.safeExtend({
@@ -51,11 +53,17 @@ export const emptyDraft = (kind: ListingKind): ListingDraft => ({
   relistedFromId: null,
 })
 
-export const draftOf = ({ lat, lng, ageMonths, ...listing }: Listing): ListingDraft => ({
+export const draftOf = ({
+  lat,
+  lng,
+  ageMonths,
+  ...listing
+}: Listing | SendableListing): ListingDraft => ({
+  relistedFromId: null,
   ...listing,
+  breed: listing.breed && describeBreed(listing.breed)[currentLanguage()],
   pin: { lat, lng },
   age: toTypedAge(ageMonths),
-  relistedFromId: null,
 })
 
 /** Whether a person has put work into it. The pin, the day and a linked cat's photo come by themselves. */

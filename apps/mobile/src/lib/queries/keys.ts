@@ -52,6 +52,7 @@ export const keys = {
     maps: ['listings', 'map'],
     map: (search: object) => ['listings', 'map', search],
     detail: (id: string) => ['listings', 'detail', id],
+    talkers: (id: string) => ['listings', 'talkers', id],
     toEdit: (id: string) => ['listings', 'to-edit', id],
   },
   me: ['me'],

@@ -2,6 +2,7 @@ import type { Query } from '@tanstack/react-query'
 import type { Comment, MemberProfile, Post } from '@whiskerhood/shared'
 import { changeLists } from './cache'
 import { keys } from './keys'
+import { changePosts } from './post-cache'
 import { queryClient } from './query-client'
 
 export const withFollow = (profile: MemberProfile, followed: boolean): MemberProfile =>
@@ -16,6 +17,7 @@ export async function forgetMember(id: string): Promise<void> {
   for (const queryKey of [keys.posts.lists, keys.comments.all]) {
     changeLists<Post | Comment>(queryKey, items => items.filter(item => item.author.id !== id))
   }
+  changePosts(post => (post.listing?.authorId === id ? { ...post, listing: null } : post))
 
   // A feed never reloads under its reader. Its head brings the new counts.
   const feeds = [keys.posts.feed('all'), keys.posts.feed('following')].map(queryKey =>

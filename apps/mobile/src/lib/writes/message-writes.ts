@@ -16,10 +16,16 @@ export const createMessageWrites = ({
     text: outgoing => outgoing.text,
     lane: ({ recipient }) => `conversation/${recipient.id}`,
     async send(outgoing) {
-      const { id, recipient, text } = outgoing
+      const { id, recipient, text, listing } = outgoing
       try {
         const { message } = await photos.withUploads(photosIn(outgoing), ([photo]) =>
-          socket.ask('message:send', { id, recipientId: recipient.id, text, photoId: photo?.id })
+          socket.ask('message:send', {
+            id,
+            recipientId: recipient.id,
+            text,
+            photoId: photo?.id,
+            listingId: listing?.id,
+          })
         )
         await chat.receive(message)
       } catch (error) {

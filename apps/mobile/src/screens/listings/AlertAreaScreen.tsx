@@ -7,12 +7,10 @@ import { z } from 'zod'
 import { PushPermissionNotice } from '../../components/alerts/PushPermissionNotice'
 import { PinField } from '../../components/places/PinField'
 import { Button } from '../../components/ui/Button'
-import { CardBones } from '../../components/ui/CardBones'
 import { ChoiceField } from '../../components/ui/ChoiceField'
+import { EditorLoader } from '../../components/ui/EditorLoader'
 import { FormScreen } from '../../components/ui/FormScreen'
 import { Notice } from '../../components/ui/Notice'
-import { QueryView } from '../../components/ui/QueryView'
-import { Screen } from '../../components/ui/Screen'
 import { Text } from '../../components/ui/Text'
 import { useAlertArea, useRemoveAlertArea, useSetAlertArea } from '../../hooks/api/use-alert-area'
 import { useAlertToggles } from '../../hooks/use-alert-toggles'
@@ -88,11 +86,9 @@ function Editor({ area }: { area: Area | null }) {
 
 export function AlertAreaScreen() {
   const { t } = useTranslation()
-  const query = useAlertArea()
-  if (query.data) return <Editor area={query.data.area} />
   return (
-    <Screen title={t('alertArea.title')} isTask scrolls>
-      <QueryView query={query} bones={<CardBones />} />
-    </Screen>
+    <EditorLoader title={t('alertArea.title')} query={useAlertArea()}>
+      {({ area }) => <Editor area={area} />}
+    </EditorLoader>
   )
 }

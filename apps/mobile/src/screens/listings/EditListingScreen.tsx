@@ -2,10 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import type { Listing } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
 import { ListingFields } from '../../components/listings/form/ListingFields'
-import { ListingBones } from '../../components/listings/ListingTile'
+import { EditorLoader } from '../../components/ui/EditorLoader'
 import { FormScreen } from '../../components/ui/FormScreen'
-import { QueryView } from '../../components/ui/QueryView'
-import { Screen } from '../../components/ui/Screen'
 import { useEditListing, useListingToEdit } from '../../hooks/api/use-own-listing'
 import { useCheckedForm } from '../../hooks/use-form'
 import { draftOf, listingFormSchema, toSendable } from '../../lib/listings/form'
@@ -29,11 +27,9 @@ function Editor({ listing }: { listing: Listing }) {
 
 export function EditListingScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation()
-  const query = useListingToEdit(route.params.id)
-  if (query.data) return <Editor listing={query.data} />
   return (
-    <Screen title={t('listingForm.editTitle')} isTask scrolls>
-      <QueryView query={query} bones={<ListingBones />} />
-    </Screen>
+    <EditorLoader title={t('listingForm.editTitle')} query={useListingToEdit(route.params.id)}>
+      {listing => <Editor listing={listing} />}
+    </EditorLoader>
   )
 }

@@ -3,6 +3,7 @@ import { listingKinds } from '@whiskerhood/shared'
 import { randomUUID } from 'expo-crypto'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { CatLink } from '../../components/listings/form/CatLink'
 import { ListingFields } from '../../components/listings/form/ListingFields'
 import { Button } from '../../components/ui/Button'
 import { Notice } from '../../components/ui/Notice'
@@ -73,6 +74,7 @@ function NewListing({ kind, copyOf, onDiscarded }: DraftName & { onDiscarded: ()
           />
         </Notice>
       )}
+      {kind !== 'stray' && <CatLink form={form} />}
       <ListingFields form={form} />
     </Screen>
   )

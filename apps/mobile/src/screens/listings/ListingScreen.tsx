@@ -12,6 +12,7 @@ import { VisitorMenuButton } from '../../components/listings/detail/VisitorMenuB
 import { ListingBones } from '../../components/listings/ListingTile'
 import { AuthorActions } from '../../components/listings/own/AuthorActions'
 import { AuthorMenuButton } from '../../components/listings/own/AuthorMenuButton'
+import { CorrectButton } from '../../components/listings/own/CorrectButton'
 import { QueuedStatus } from '../../components/outbox/QueuedStatus'
 import { QueryView, shownData } from '../../components/ui/QueryView'
 import { Screen } from '../../components/ui/Screen'
@@ -62,7 +63,10 @@ export function ListingScreen({ route }: StaticScreenProps<{ id: string }>) {
   if (listing) return <Published key={id} listing={listing} />
   if (unsent?.queued) {
     return (
-      <Screen title={listingKindNames[unsent.kind][language]}>
+      <Screen
+        title={listingKindNames[unsent.kind][language]}
+        footer={unsent.queued.refusal && <CorrectButton id={id} />}
+      >
         <ListingBody listing={unsent} notice={<QueuedStatus queued={unsent.queued} />} />
       </Screen>
     )

@@ -22,7 +22,7 @@ export function ListingsScreen() {
   const hasMap = useHasMap()
   const hasPlace = usePlace() !== null
   const chooseKind = useNewListingMenu()
-  const Results = hasMap && showsMap ? NearbyMap : NearbyList
+  const isMap = hasMap && showsMap
 
   return (
     <TabScreen
@@ -50,8 +50,8 @@ export function ListingsScreen() {
       <PlaceGate why={t('listings.whyPlace')}>
         {place => (
           <>
-            <FilterBar />
-            <Results place={place} />
+            <FilterBar isOverMap={isMap} />
+            {isMap ? <NearbyMap place={place} /> : <NearbyList place={place} />}
           </>
         )}
       </PlaceGate>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { languages } from '@whiskerhood/shared'
 import Bell from 'lucide-react-native/icons/bell'
+import Radar from 'lucide-react-native/icons/radar'
 import { useTranslation } from 'react-i18next'
 import { version } from '../../../package.json'
 import { AboutRows } from '../../components/settings/AboutRows'
@@ -51,6 +52,11 @@ export function SettingsScreen() {
                 icon={Bell}
                 label={t('notifications.title')}
                 onPress={() => navigation.navigate('Notifications')}
+              />
+              <Row
+                icon={Radar}
+                label={t('alertArea.title')}
+                onPress={() => navigation.navigate('AlertArea')}
               />
             </RowGroup>
           </Section>

@@ -2,10 +2,10 @@ import { z } from 'zod'
 import type { Language, Translated } from '../../rules/languages'
 import { listingHeadline } from '../../rules/listing-wording'
 import { listingPath } from '../../rules/listings'
-import { listingCardSchema } from '../listings'
+import { listingHead } from '../listings'
 import { defineAlertKind } from './kind'
 
-const details = listingCardSchema.omit({ photo: true }).extend({ description: z.string() })
+const details = listingHead.extend({ description: z.string() })
 
 type Details = z.infer<typeof details>
 

@@ -5,8 +5,11 @@ import { useContact } from './use-contact'
 
 /** What someone else can do about an open listing. */
 export function VisitorActions({ listing }: { listing: Listing }) {
-  const { call } = useContact(listing)
+  const { call, message } = useContact(listing)
   return (
-    <View className="flex-row gap-2.5">{call && <Button className="flex-auto" {...call} />}</View>
+    <View className="flex-row gap-2.5">
+      <Button variant={call ? 'outline' : 'primary'} className="flex-auto" {...message} />
+      {call && <Button className="flex-auto" {...call} />}
+    </View>
   )
 }

@@ -7,6 +7,7 @@ import { useLanguage } from '../../../hooks/use-language'
 import { forgetListing } from '../../../lib/queries/listing-cache'
 import { showMenu } from '../../../store/overlays'
 import { IconButton } from '../../ui/IconButton'
+import { useContact } from './use-contact'
 
 interface Props {
   listing: Listing
@@ -17,6 +18,7 @@ interface Props {
 export function VisitorMenuButton({ listing, onGone }: Props) {
   const { t } = useTranslation()
   const name = listingTitle(listing, useLanguage())
+  const { message } = useContact(listing)
   const block = useBlock(listing.author)
   const report = useReport({
     targetType: 'listing',
@@ -26,6 +28,11 @@ export function VisitorMenuButton({ listing, onGone }: Props) {
       onGone()
     },
   })
-  const openMenu = () => showMenu([report.menuItem, block.menuItem(onGone)])
+  const openMenu = () =>
+    showMenu([
+      { ...message, label: t('listings.messageNamed', { name: listing.author.displayName }) },
+      report.menuItem,
+      block.menuItem(onGone),
+    ])
   return <IconButton icon={Ellipsis} label={t('listings.options', { name })} onPress={openMenu} />
 }

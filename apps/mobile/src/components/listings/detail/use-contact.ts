@@ -1,17 +1,27 @@
 import type { Listing } from '@whiskerhood/shared'
-import { openURL } from 'expo-linking'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+import { useOpenConversation } from '../../../hooks/use-chat'
+import { cardOf } from '../../../lib/listings/card'
 import { showError } from '../../../store/overlays'
 
 /** The ways to reach a listing's author, for a button or a menu. */
-export function useContact({ phone }: Listing) {
+export function useContact(listing: Listing) {
   const { t } = useTranslation()
+  const openConversation = useOpenConversation()
+  const { author, phone } = listing
   return {
+    message: {
+      label: t('listings.message'),
+      icon: MessageCircle,
+      onPress: () => openConversation(author, cardOf(listing)),
+    },
     call: phone !== null && {
       label: t('listings.call'),
       icon: Phone,
-      onPress: () => openURL(`tel:${phone}`).catch(showError),
+      onPress: () => Linking.openURL(`tel:${phone}`).catch(showError),
     },
   }
 }

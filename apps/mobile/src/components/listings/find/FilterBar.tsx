@@ -1,43 +1,33 @@
-import {
-  describeBreed,
-  listingFactNames,
-  listingOrders,
-  listingStatusNames,
-  statusesOf,
-  type ListingStatus,
-} from '@whiskerhood/shared'
+import { describeBreed, listingFactNames } from '@whiskerhood/shared'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { changeBrowsing, changeFilters, useBrowsing } from '../../../hooks/use-browsing'
+import { changeBrowsing, useBrowsing } from '../../../hooks/use-browsing'
 import { useLanguage } from '../../../hooks/use-language'
 import { countMoreFilters } from '../../../lib/listings/browsing'
 import { PlaceChip } from '../../places/PlaceChip'
 import { RadiusChip } from '../../places/RadiusChip'
 import { Chip } from '../../ui/Chip'
-import { ChoiceChip } from '../../ui/ChoiceChip'
 import { BreedSheet } from './BreedSheet'
 import { MoreSheet } from './MoreSheet'
+import { StatusChip } from './StatusChip'
 
-export function FilterBar() {
+export function FilterBar({ isOverMap }: { isOverMap: boolean }) {
   const { t } = useTranslation()
   const language = useLanguage()
-  const { segment, radiusKm, sort, showsMap, filters } = useBrowsing()
+  const { radiusKm, filters } = useBrowsing()
   const [sheet, setSheet] = useState<'breed' | 'more'>()
   const close = () => setSheet(undefined)
-  const { breed, status } = filters
+  const { breed } = filters
   const count = countMoreFilters(filters)
-
-  const nameOfStatus = (each: ListingStatus | null) =>
-    each ? listingStatusNames[each][language] : t('listingFilters.anyStatus')
 
   return (
     <View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4 py-1"
+        contentContainerClassName="gap-1.5 px-4 pt-1"
       >
         <PlaceChip />
         <RadiusChip value={radiusKm} onChange={chosen => changeBrowsing({ radiusKm: chosen })} />
@@ -53,25 +43,7 @@ export function FilterBar() {
           label={t('listingFilters.more', { count })}
           onPress={() => setSheet('more')}
         />
-        <ChoiceChip
-          isOn={status !== 'open'}
-          label={nameOfStatus(status)}
-          aria-label={t('listingFilters.status', { name: nameOfStatus(status) })}
-          options={[...statusesOf(segment), null]}
-          value={status}
-          labelOf={nameOfStatus}
-          onChange={chosen => changeFilters({ status: chosen })}
-        />
-        {!showsMap && (
-          <ChoiceChip
-            isOn={sort !== 'nearest'}
-            label={t(`listingFilters.orders.${sort}`)}
-            options={listingOrders}
-            value={sort}
-            labelOf={order => t(`listingFilters.orders.${order}`)}
-            onChange={chosen => changeBrowsing({ sort: chosen })}
-          />
-        )}
+        {isOverMap && <StatusChip />}
       </ScrollView>
       {sheet === 'breed' && <BreedSheet onClose={close} />}
       {sheet === 'more' && <MoreSheet onClose={close} />}

@@ -1,5 +1,6 @@
 import type { Point } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useNearbyListings, useWithUnsentListings } from '../../../hooks/api/use-listings'
 import { useBrowsing, useListingSearch } from '../../../hooks/use-browsing'
 import { segmentOf } from '../../../lib/listings/browsing'
@@ -9,6 +10,7 @@ import { PagedList } from '../../ui/PagedList'
 import { ListingBones, ListingTile } from '../ListingTile'
 import { useNewListingMenu } from '../use-new-listing-menu'
 import { AlertAreaOffer } from './AlertAreaOffer'
+import { ListControls } from './ListControls'
 import { useWaysToFindMore } from './use-ways-to-find-more'
 
 function NoListings() {
@@ -34,7 +36,12 @@ export function NearbyList({ place }: { place: Point }) {
     <PagedList
       key={JSON.stringify(search)}
       list={list}
-      header={<AlertAreaOffer area={search} />}
+      header={
+        <View className="-mt-3">
+          <ListControls />
+          <AlertAreaOffer area={search} />
+        </View>
+      }
       renderItem={listing => <ListingTile listing={listing} />}
       bones={<ListingBones />}
       empty={<NoListings />}

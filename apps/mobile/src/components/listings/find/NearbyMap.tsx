@@ -48,7 +48,7 @@ export function NearbyMap({ place }: { place: Point }) {
   const [selectedIds, setSelectedIds] = useState<string[]>([])
 
   return (
-    <View className="mt-1 flex-1">
+    <View className="mt-2 flex-1">
       <ClusterMap
         area={search}
         items={pins.items}

@@ -1,8 +1,9 @@
+import type { ListingHead } from '@whiskerhood/shared'
 import { View } from 'react-native'
 import { Button } from '../../ui/Button'
-import { useAuthorActions, type OwnListing } from './use-author-actions'
+import { useAuthorActions } from './use-author-actions'
 
-export function AuthorActions({ listing }: { listing: OwnListing }) {
+export function AuthorActions({ listing }: { listing: ListingHead }) {
   const { edit, succeed, listAgain, isBusy } = useAuthorActions(listing)
   if (listing.status !== 'open') return <Button variant="outline" isBusy={isBusy} {...listAgain} />
   return (

@@ -1,4 +1,4 @@
-import { listingTitle } from '@whiskerhood/shared'
+import { listingTitle, type ListingHead } from '@whiskerhood/shared'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
@@ -6,10 +6,10 @@ import { useDeleteListing } from '../../../hooks/api/use-own-listing'
 import { useLanguage } from '../../../hooks/use-language'
 import { showMenu } from '../../../store/overlays'
 import { IconButton } from '../../ui/IconButton'
-import { useAuthorActions, type OwnListing } from './use-author-actions'
+import { useAuthorActions } from './use-author-actions'
 
 interface Props {
-  listing: OwnListing
+  listing: ListingHead
   onDeleted?: () => void
 }
 

@@ -7,6 +7,7 @@ import { Card } from '../../ui/Card'
 import { HiddenTag } from '../../ui/HiddenTag'
 import { ListingLine } from '../ListingLine'
 import { AuthorMenuButton } from './AuthorMenuButton'
+import { ListingConversations } from './ListingConversations'
 
 export function OwnListingCard({ listing }: { listing: ShownListing }) {
   const navigation = useNavigation()
@@ -21,6 +22,7 @@ export function OwnListingCard({ listing }: { listing: ShownListing }) {
           {queued ? <QueuedStatus queued={queued} /> : <HiddenTag />}
         </View>
       )}
+      {!queued && <ListingConversations listingId={id} />}
     </Card>
   )
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { happyEndingOf, type ListingCard } from '@whiskerhood/shared'
+import { happyEndingOf, type ListingHead } from '@whiskerhood/shared'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -7,10 +7,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { useTranslation } from 'react-i18next'
 import { useEndListing, useListAgain } from '../../../hooks/api/use-own-listing'
 
-export type OwnListing = Omit<ListingCard, 'photo'>
-
 /** What an author can do with their listing, for a button or a menu. */
-export function useAuthorActions({ id, kind }: OwnListing) {
+export function useAuthorActions({ id, kind }: ListingHead) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const success = useEndListing(id, happyEndingOf(kind))

@@ -1,0 +1,39 @@
+import { useEffect } from 'react'
+import { api } from '../../lib/api'
+import { keys } from '../../lib/queries/keys'
+import { invalidate } from '../../lib/queries/query-client'
+import { useAccount } from '../../store/session'
+import { useConversations, type ListedConversation } from './use-conversations'
+import { usePagedQuery, type PagedQuery } from './use-paged-query'
+
+const CONVERSATIONS_AT_A_TIME = 5
+
+/** The server says which conversations are about a listing, and the chat keeps each up to date. */
+export function useListingConversations(listingId: string): PagedQuery<ListedConversation> {
+  const { chat, socket } = useAccount()
+  const members = usePagedQuery(
+    keys.listings.talkers(listingId),
+    async cursor => {
+      const page = await api.listConversations({
+        listingId,
+        cursor,
+        limit: CONVERSATIONS_AT_A_TIME,
+      })
+      for (const conversation of page.items) chat.store.adopt(conversation)
+      return { ...page, items: page.items.map(({ member }) => ({ id: member.id })) }
+    },
+    { staleTime: 0 }
+  )
+
+  useEffect(
+    () =>
+      socket.on('message:new', ({ listing }) => {
+        if (listing?.id === listingId) void invalidate(keys.listings.talkers(listingId))
+      }),
+    [socket, listingId]
+  )
+
+  const isAbout = ({ member }: ListedConversation) =>
+    members.items.some(({ id }) => id === member.id)
+  return { ...members, items: useConversations().items.filter(isAbout) }
+}
