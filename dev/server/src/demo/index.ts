@@ -5,11 +5,21 @@ import { addCompetitions } from './competitions'
 import { addEvents } from './events'
 import { addListings } from './listings'
 import { addMessages } from './messages'
+import { addPeople } from './people'
 import { addPosts } from './posts'
 import { openTown } from './town'
 
 /** In order: a scene may use what an earlier one made. */
-const scenes = [addPosts, addCats, addListings, addMessages, addClinics, addCompetitions, addEvents]
+const scenes = [
+  addPosts,
+  addPeople,
+  addCats,
+  addListings,
+  addMessages,
+  addClinics,
+  addCompetitions,
+  addEvents,
+]
 
 /** Fills an empty database. One that has any member, demo or real, is left alone. */
 export async function addDemoTown(stack: Stack, photosDir?: string): Promise<void> {
