@@ -4,8 +4,17 @@ CREATE EXTENSION IF NOT EXISTS cube;
 -- and the date line are places like any other. A table that is searched by distance has
 --   spot cube GENERATED ALWAYS AS (spot_at(lat, lng)) STORED
 -- and a GiST index on that column.
-CREATE FUNCTION spot_at(lat float8, lng float8) RETURNS cube LANGUAGE sql IMMUTABLE STRICT
-RETURN cube(ARRAY[6371 * cosd(lat) * cosd(lng), 6371 * cosd(lat) * sind(lng), 6371 * sind(lat)]);
+CREATE FUNCTION spot_at(lat float8, lng float8) RETURNS cube
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+DECLARE
+  x float8 := 6371 * cosd(lat) * cosd(lng);
+  y float8 := 6371 * cosd(lat) * sind(lng);
+  z float8 := 6371 * sind(lat);
+BEGIN
+  -- A rotation, so distances stay the same. Without it a row of the grid shares one z, and the
+  -- index, which groups by volume, takes a flat box around the whole world for a small one.
+  RETURN cube(ARRAY[(2 * x - y + 2 * z) / 3, (2 * x + 2 * y - z) / 3, (2 * y + 2 * z - x) / 3]);
+END $$;
 
 -- The straight line between two spots that are `km` apart along the ground.
 CREATE FUNCTION chord(km float8) RETURNS float8 LANGUAGE sql IMMUTABLE

@@ -66,9 +66,10 @@ export const draftOf = ({
   age: toTypedAge(ageMonths),
 })
 
-/** Whether a person has put work into it. The pin, the day and a linked cat's photo come by themselves. */
-export const isWorthKeeping = ({ description, photos, catId }: ListingDraft) =>
-  description.trim() !== '' || photos.length > (catId ? 1 : 0)
+/** Whether a person has put work into it. The pin, the day and a linked cat's facts come by themselves. */
+export const isWorthKeeping = ({ description, phone, name, photos, catId }: ListingDraft) =>
+  [description, phone, catId ? null : name].some(typed => typed?.trim()) ||
+  photos.length > (catId ? 1 : 0)
 
 /** What is queued and sent. The exact pin never leaves the phone. */
 export const toSendable = (id: string, { pin, age, ...rest }: CheckedListing) => ({

@@ -33,6 +33,12 @@ function NewListing({ kind, copyOf, onDiscarded }: DraftName & { onDiscarded: ()
   const name = { kind, copyOf }
   const [isResumed] = useState(() => hasListingDraft(name))
   const { form, discardDraft } = useDraftForm(draftKeyOf(name), listingFormSchema, emptyDraft(kind))
+  const { setValue } = form
+
+  // A form that was only opened before the app was closed must not bring back that day as today.
+  useEffect(() => {
+    if (!isResumed) setValue('lastSeenOn', emptyDraft(kind).lastSeenOn)
+  }, [isResumed, kind, setValue])
 
   useEffect(
     () =>
