@@ -59,8 +59,10 @@ export async function startSandbox({ template, environment, previewOrigin }: San
       return { ...actor, role: 'moderator' as const }
     },
     /** For what the API cannot do or show, such as moving a clock. */
-    query: async (text: string, ...values: unknown[]) =>
-      (await stack.parts.db.pool.query<Record<string, unknown>>(text, values)).rows,
+    query: async (text: string, ...values: unknown[]) => {
+      const query = { text, values, query_timeout: 60_000 }
+      return (await stack.parts.db.pool.query<Record<string, unknown>>(query)).rows
+    },
     async stop() {
       await stack.stop()
       await storage.remove()

@@ -22,7 +22,7 @@ export async function spawnServer(
   inbox: Pick<Inbox, 'url'>,
   environment: Record<string, string>
 ) {
-  const port = await findPort()
+  const port = Number(environment.PORT ?? (await findPort()))
   const child = spawn(process.execPath, entry, {
     cwd: fileURLToPath(new URL('../../..', import.meta.url)),
     stdio: ['ignore', 'ignore', 'inherit'],

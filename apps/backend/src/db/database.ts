@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events'
-import { ApiError } from '@whiskerhood/shared'
+import { ApiError, hasErrorCode } from '@whiskerhood/shared'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import sql, { type Sql } from 'sql-template-tag'
@@ -24,32 +24,35 @@ export interface Database extends Queries {
   pool: pg.Pool
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>
   onAnnounced: OnAnnounced
+  /** The same database, for work that may take longer than a caller would wait. */
+  withTimeout(ms: number): Database
   close(): Promise<void>
 }
 
 /** Every text is prepared once a connection, so pass lists as arrays, never as joined values. */
 const statementNames = new Map<string, string>()
 
-function prepared({ text, values }: Sql): pg.QueryConfig {
+function prepared({ text, values }: Sql, timeoutMs?: number) {
   const name = statementNames.get(text) ?? `statement_${statementNames.size}`
   statementNames.set(text, name)
-  return { name, text, values }
+  return { name, text, values, query_timeout: timeoutMs }
 }
 
 /** SQLSTATE classes that a second try may not meet: connection, deadlock, resources, shutdown. */
 const PASSING_FAULT = /^(08|40|53|57)/
 
-async function execute(client: pg.Pool | pg.PoolClient, query: Sql): Promise<pg.QueryResult> {
-  try {
-    return await client.query(prepared(query))
-  } catch (cause) {
-    if (cause instanceof pg.DatabaseError && !PASSING_FAULT.test(cause.code ?? '')) throw cause
-    throw new ApiError('unavailable', { cause })
-  }
+function rethrow(cause: unknown): never {
+  if (cause instanceof pg.DatabaseError && !PASSING_FAULT.test(cause.code ?? '')) throw cause
+  throw new ApiError('unavailable', { cause })
 }
 
-function queriesOn(client: pg.Pool | pg.PoolClient, announce: Announce): Queries {
-  const all = async <Row>(query: Sql) => (await execute(client, query)).rows as Row[]
+function queriesOn(
+  client: pg.Pool | pg.PoolClient,
+  announce: Announce,
+  timeoutMs?: number
+): Queries {
+  const execute = (query: Sql) => client.query(prepared(query, timeoutMs)).catch(rethrow)
+  const all = async <Row>(query: Sql) => (await execute(query)).rows as Row[]
   return {
     all,
     first: async <Row>(query: Sql) => (await all<Row>(query))[0],
@@ -58,25 +61,22 @@ function queriesOn(client: pg.Pool | pg.PoolClient, announce: Announce): Queries
       if (!row) throw new ApiError('not_found')
       return row
     },
-    run: async query => (await execute(client, query)).rowCount ?? 0,
+    run: async query => (await execute(query)).rowCount ?? 0,
     announce,
   }
 }
 
-export function openDatabase(settings: Settings, log: Logger): Database {
-  const pool = createServicePool(settings, log)
-  const listeners = new EventEmitter()
+function databaseOn(pool: pg.Pool, listeners: EventEmitter, timeoutMs?: number): Database {
   const announce: Announce = (name, news) => listeners.emit(name, news)
   return {
-    ...queriesOn(pool, announce),
+    ...queriesOn(pool, announce, timeoutMs),
     pool,
     onAnnounced: (name, listener) => listeners.on(name, listener),
+    withTimeout: ms => databaseOn(pool, listeners, ms),
     async transaction(work) {
-      const client = await pool.connect().catch((cause: unknown) => {
-        throw new ApiError('unavailable', { cause })
-      })
+      const client = await pool.connect().catch(rethrow)
       const held: Parameters<Announce>[] = []
-      const tx = queriesOn(client, (name, news) => held.push([name, news]))
+      const tx = queriesOn(client, (name, news) => held.push([name, news]), timeoutMs)
       let isBroken = false
       try {
         await tx.run(sql`BEGIN`)
@@ -85,7 +85,9 @@ export function openDatabase(settings: Settings, log: Logger): Database {
         for (const [name, news] of held) announce(name, news)
         return result
       } catch (error) {
-        await client.query('ROLLBACK').catch(() => (isBroken = true))
+        // A ROLLBACK would wait behind a query that hangs. Dropping the connection rolls back too.
+        isBroken = hasErrorCode(error, 'unavailable')
+        if (!isBroken) await client.query('ROLLBACK').catch(() => (isBroken = true))
         throw error
       } finally {
         client.release(isBroken)
@@ -94,3 +96,6 @@ export function openDatabase(settings: Settings, log: Logger): Database {
     close: () => pool.end(),
   }
 }
+
+export const openDatabase = (settings: Settings, log: Logger): Database =>
+  databaseOn(createServicePool(settings, log), new EventEmitter())

@@ -13,6 +13,7 @@ export interface JobPayloads {
   mailUnreadMessages: { conversationId: string; memberId: string }
   mailUrgentCase: { caseId: string; moderatorId: string }
   purgeAccount: { id: string }
+  releaseAbandonedJobs: undefined
   removePhotoFiles: { id: string }
   spreadListing: { id: string }
   sweepUnreadMessages: undefined
@@ -38,6 +39,17 @@ export async function addJobs<Name extends keyof JobPayloads>(
   await tx.run(sql`
     SELECT FROM graphile_worker.add_jobs(ARRAY(
       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)})))`)
+}
+
+/** The longest that a job, or any one of its queries, is expected to take. */
+export const JOB_TIMEOUT_MS = 120_000
+
+/** Left to itself, the queue would keep the jobs of a killed server locked for four hours. */
+export async function releaseAbandonedJobs(db: Queries): Promise<void> {
+  await db.run(sql`
+    SELECT graphile_worker.force_unlock_workers(ARRAY(
+      SELECT locked_by FROM graphile_worker.jobs
+      WHERE locked_at < now() - make_interval(secs => ${JOB_TIMEOUT_MS / 1000})))`)
 }
 
 export const jobLogger = (log: Logger) =>

@@ -1,4 +1,4 @@
-import type { JobPayloads } from '../db/job-queue'
+import { releaseAbandonedJobs, type JobPayloads } from '../db/job-queue'
 import type { Parts } from '../parts'
 import { clearExpiredCodes } from '../services/accounts/codes'
 import { purgeAccount } from '../services/accounts/deletion'
@@ -23,6 +23,7 @@ export const schedule: Partial<Record<keyof JobPayloads, string>> = {
   clearExpired: '*/10 * * * *',
   clearOldAlerts: '17 3 * * *',
   sweepUnreadMessages: '* * * * *',
+  releaseAbandonedJobs: '* * * * *',
 }
 
 export const createTasks = (parts: Parts): Tasks => ({
@@ -40,6 +41,7 @@ export const createTasks = (parts: Parts): Tasks => ({
   mailUnreadMessages: payload => mailUnreadMessages(parts, payload),
   mailUrgentCase: payload => mailUrgentCase(parts, payload),
   purgeAccount: ({ id }) => purgeAccount(parts.db, id),
+  releaseAbandonedJobs: () => releaseAbandonedJobs(parts.db),
   removePhotoFiles: ({ id }) => removePhotoFiles(parts.settings.mediaDir, id),
   spreadListing: ({ id }) => spreadListing(parts.db, id),
   sweepUnreadMessages: () => sweepUnreadMessages(parts.db),

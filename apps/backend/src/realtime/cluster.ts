@@ -9,7 +9,7 @@ const MAX_NOTIFY_BYTES = 7999
 
 /** Shares events with the other servers through PostgreSQL. Resolves once it hears theirs. */
 export async function joinCluster({ db, log, settings, sockets: { io } }: Parts) {
-  const listenerPool = createPool(settings, log, { max: 1, keepAlive: true })
+  const listenerPool = createPool(settings, log, { max: 1 })
   const listener = new EventEmitter()
 
   async function connect(): Promise<pg.PoolClient> {
