@@ -9,3 +9,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* As on a phone: a switch keeps its thumb's colour when it is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

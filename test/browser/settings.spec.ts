@@ -26,6 +26,7 @@ test('acceptance 11: theme and language change at once, and persist', async ({
 test('until a choice is made, both follow the phone', async ({ openApp }) => {
   const page = await openApp({ at: '/settings', locale: 'es-MX', colorScheme: 'dark' })
   await expect(heading(page, 'Ajustes')).toHaveCSS('color', DARK_INK)
+  await expect(button(page, /^Contacto/)).toBeVisible()
   await page.emulateMedia({ colorScheme: 'light' })
   await expect(heading(page, 'Ajustes')).toHaveCSS('color', LIGHT_INK)
 

@@ -9,7 +9,7 @@ CREATE TABLE alerts (
   actor_id uuid REFERENCES members ON DELETE CASCADE,
   read boolean NOT NULL DEFAULT false,
   mailed boolean NOT NULL DEFAULT false,
-  created_at timestamptz(3) NOT NULL DEFAULT now()
+  created_at timestamptz(3) NOT NULL DEFAULT statement_timestamp()
 );
 CREATE INDEX alerts_recipient ON alerts (recipient_id, created_at, id);
 CREATE INDEX alerts_unread ON alerts (recipient_id) WHERE NOT read;

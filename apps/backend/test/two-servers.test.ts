@@ -28,6 +28,13 @@ it('delivers both ways between two processes, the largest message too', async ()
   }
 })
 
+it('delivers an alert that was raised on the other server', async () => {
+  const [maya, tom] = await pair()
+  const there = await openLine(other.url, tom)
+  await maya.api.followMember({ id: tom.id })
+  await expect.poll(() => there.heard('alert:new')).toMatchObject([{ actor: { id: maya.id } }])
+})
+
 it('loses no event of a size near the limit of a NOTIFY', async () => {
   const tom = await server.member()
   const there = await openLine(other.url, tom)

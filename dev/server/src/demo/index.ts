@@ -1,4 +1,5 @@
 import type { Stack } from '../stack'
+import { ageAlerts } from './alerts'
 import { addCats } from './cats'
 import { addClinics } from './clinics'
 import { addCompetitions } from './competitions'
@@ -28,5 +29,6 @@ export async function addDemoTown(stack: Stack, photosDir?: string): Promise<voi
 
   const town = await openTown(stack, photosDir)
   for (const addScene of scenes) await addScene(town)
+  await ageAlerts(town)
   stack.inbox.mails.length = 0
 }

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query'
 import type { Alert } from '@whiskerhood/shared'
-import { useEffect, useMemo } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useDevice } from '../../device/device'
 import { isKnownAlert, notificationIdOf, recountUnreadAlerts } from '../../lib/alerts/live-alerts'
 import { api } from '../../lib/api'
+import { changeLists } from '../../lib/queries/cache'
 import { keys } from '../../lib/queries/keys'
 import { useMember } from '../../store/session'
 import { useIsWatched } from '../use-is-watched'
@@ -16,28 +17,45 @@ export const useUnreadAlertCount = (): number =>
     enabled: useMember() !== null,
   }).data?.count ?? 0
 
-/** The rows keep their "new" mark for this visit, since only the server is told. */
-function useMarkAsRead(alerts: Alert[]): void {
-  const { push } = useDevice()
-  const isWatched = useIsWatched()
-
-  useEffect(() => {
-    const unread = isWatched ? alerts.filter(alert => !alert.read) : []
-    const [newest] = unread
-    if (!newest) return
-    for (const alert of unread) void push.cancel(notificationIdOf(alert))
-    // If it fails they stay unread, and the next visit marks them.
-    api.markAlertsRead({ id: newest.id }).then(recountUnreadAlerts, () => undefined)
-  }, [alerts, isWatched, push])
+async function markAsRead(newest: Alert): Promise<void> {
+  await api.markAlertsRead({ id: newest.id })
+  changeLists<Alert>(keys.alerts.list, alerts =>
+    alerts.map(alert => (alert.createdAt <= newest.createdAt ? { ...alert, read: true } : alert))
+  )
+  await recountUnreadAlerts()
 }
 
-/** The Activity list. Looking at it marks it as read. */
+/** The ids of the alerts that have been unread at any time since the screen opened. */
+function useNewIds(unread: Alert[]): Set<string> {
+  const [ids, setIds] = useState(new Set<string>())
+  const arrived = unread.map(alert => alert.id).filter(id => !ids.has(id))
+  if (arrived.length > 0) setIds(new Set([...ids, ...arrived]))
+  return ids
+}
+
+/** The Activity list. Looking at it marks it as read, though what was new looks new until it closes. */
 export function useActivity(): PagedQuery<Alert> {
+  const { push } = useDevice()
+  const isWatched = useIsWatched()
   const list = usePagedQuery(keys.alerts.list, cursor => api.listAlerts({ cursor }), {
     staleTime: 0,
   })
-  useMarkAsRead(list.items)
+  const unread = useMemo(() => list.items.filter(alert => !alert.read), [list.items])
+  const newIds = useNewIds(unread)
+
   // The badge may still count an alert whose subject has gone since.
   useEffect(() => void recountUnreadAlerts(), [])
-  return { ...list, items: useMemo(() => list.items.filter(isKnownAlert), [list.items]) }
+  useEffect(() => {
+    const [newest] = unread
+    if (!isWatched || !newest) return
+    for (const alert of unread) void push.cancel(notificationIdOf(alert))
+    // If it fails they stay unread, and the next visit marks them.
+    markAsRead(newest).catch(() => undefined)
+  }, [unread, isWatched, push])
+
+  const items = useMemo(
+    () => list.items.filter(isKnownAlert).map(alert => ({ ...alert, read: !newIds.has(alert.id) })),
+    [list.items, newIds]
+  )
+  return { ...list, items }
 }
