@@ -8,17 +8,24 @@ import { alertSources } from './kinds'
 
 export const ALERT_LIFETIME_DAYS = 90
 
+/** PostgreSQL prepares every branch at each run, so kinds that read alike share one. */
+function detailsFor(recipient: Sql): Sql {
+  const sources = Object.entries(alertSources)
+  const branches = [...new Set(sources.map(([, source]) => source.details))].map(details => {
+    const kinds = sources.filter(([, source]) => source.details === details)
+    return sql`WHEN alert.kind IN (${raw(kinds.map(([kind]) => `'${kind}'`).join())})
+      THEN (SELECT row_to_json(found) FROM (${details(recipient)}) found)`
+  })
+  return sql`CASE ${join(branches, ' ')} END`
+}
+
 /** `FROM … WHERE …` for the alerts that their recipient may still see, each with its details. */
 function shownAlerts(recipient: Sql): Sql {
-  const detailsByKind = Object.entries(alertSources).map(
-    ([kind, { details }]) =>
-      sql`WHEN '${raw(kind)}' THEN (SELECT row_to_json(found) FROM (${details(recipient)}) found)`
-  )
   // OFFSET 0 stops the planner from working the details out twice, to filter and to select.
   return sql`
     FROM alerts alert
       LEFT JOIN members actor ON actor.id = alert.actor_id,
-      LATERAL (SELECT CASE alert.kind ${join(detailsByKind, ' ')} END AS details OFFSET 0) subject
+      LATERAL (SELECT ${detailsFor(recipient)} AS details OFFSET 0) subject
     WHERE subject.details IS NOT NULL
       AND (alert.actor_id IS NULL OR ${memberVisibleTo(recipient, 'alert.actor_id')})`
 }
