@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest'
-import { alertTitlesOf } from './support/alerts'
+import { alertTitlesOf, finishJobs } from './support/alerts'
 import { addPhoto, addPost, idsOf, outcomeOf, readAllPages, statusOf } from './support/calls'
-import { caseOf, decide, report } from './support/reports'
+import { addListing } from './support/listings'
+import { caseOf, decide, report, reportByAll } from './support/reports'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
@@ -19,6 +20,29 @@ describe('the report queue', () => {
     expect(items).toMatchObject([
       { targetId: first.id, reporterCount: 2, reasons: ['abuse', 'spam'] },
       { targetId: second.id, reporterCount: 1, reasons: ['spam'] },
+    ])
+  })
+
+  it('is led by a hidden missing cat, of which each moderator hears once by mail', async () => {
+    const owner = await server.member()
+    await sam.api.updateMe({ language: 'es' })
+    const reporters = [ana, ben, await server.member(), await server.member()]
+    const adoption = await addListing(owner, { kind: 'adoption', lastSeenOn: undefined })
+    const missing = await addListing(owner)
+    for (const { id } of [adoption, missing]) await reportByAll(reporters, 'listing', id)
+
+    const { items } = await readAllPages(cursor => ruth.api.listOpenCases({ cursor, limit: 1 }))
+    expect(items.at(0)).toMatchObject({ targetId: missing.id, urgent: true })
+    expect(items.at(-1)).toMatchObject({ targetId: adoption.id, urgent: false })
+    await finishJobs(server)
+    const urgentMailTo = ({ email }: typeof ana) =>
+      server.inbox.mails
+        .filter(mail => mail.to === email && mail.subject.startsWith('Urgent'))
+        .map(mail => mail.subject)
+    expect([ruth, sam, ana].map(urgentMailTo)).toEqual([
+      ['Urgent: reports have hidden a missing cat'],
+      ['Urgente: unas denuncias han ocultado a un gato perdido'],
+      [],
     ])
   })
 

@@ -13,13 +13,18 @@ interface ReportedItem {
   text: string
 }
 
+/** An item that reports have only just hidden is still on screens, and takes more of them. */
+const isTakenDown = sql`(item.deleted_at IS NOT NULL OR (item.hidden AND EXISTS (
+  SELECT FROM report_cases
+  WHERE target_id = item.id AND hidden_at IS NOT NULL AND opened_at IS NULL)))`
+
 /** The lock makes reports, edits and decisions on one item take turns. */
 function lockItem(tx: Queries, reporterId: string, { targetType, targetId }: NewReport) {
   const { table, authorColumn = 'author_id', text, reportableBy } = reportTargets[targetType]
   const author = `item.${authorColumn}`
   const isReportable =
     reportableBy?.(reporterId) ??
-    sql`item.deleted_at IS NULL AND (${memberVisibleTo(reporterId, author)}) IS NOT FALSE`
+    sql`NOT ${isTakenDown} AND (${memberVisibleTo(reporterId, author)}) IS NOT FALSE`
   return tx.first<ReportedItem>(sql`
     SELECT ${raw(author)} AS "authorId", coalesce(${text}, '') AS text FROM ${raw(table)} item
     WHERE item.id = ${targetId} AND (${isReportable}) FOR NO KEY UPDATE OF item`)

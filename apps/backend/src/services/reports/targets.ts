@@ -9,9 +9,9 @@ export interface ReportTarget {
   authorColumn?: string
   /** The words that a moderator judges. */
   text: Sql
-  /** The deep link at which its author finds it. By default, their Profile tab. */
-  link?: Sql
-  /** Who may report it. By default anyone, until it is deleted, with no block against its author. */
+  /** The deep link at which its author finds it. */
+  link: Sql
+  /** Who may report it. By default anyone with no block against its author, until it is taken down. */
   reportableBy?: (memberId: string) => Sql
   /**
    * It has one reader, so one report hides it. Telling its author would give that reader away, so
@@ -34,6 +34,7 @@ export const reportTargets: Record<ReportTargetType, ReportTarget> = {
     table: 'messages',
     authorColumn: 'sender_id',
     text: sql`item.text`,
+    link: sql`'/messages/' || item.recipient_id`,
     isPrivate: true,
     // Neither a block nor a quick deletion lets its sender escape the report.
     reportableBy: memberId => sql`item.recipient_id = ${memberId}
@@ -44,8 +45,13 @@ export const reportTargets: Record<ReportTargetType, ReportTarget> = {
     table: 'members',
     authorColumn: 'id',
     text: sql`concat_ws(E'\\n', item.display_name, item.city, item.bio)`,
+    link: sql`'/profile'`,
     // Blocking someone must not be a way to escape their report.
     reportableBy: () => sql`item.deleted_at IS NULL`,
   },
-  review: { table: 'reviews', text: sql`concat_ws(E'\\n', item.stars || '/5', item.text)` },
+  review: {
+    table: 'reviews',
+    text: sql`concat_ws(E'\\n', item.stars || '/5', item.text)`,
+    link: sql`'/clinics/' || item.clinic_id`,
+  },
 }

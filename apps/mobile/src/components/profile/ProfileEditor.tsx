@@ -35,8 +35,11 @@ export function ProfileEditor({ profile }: { profile: MemberProfile }) {
     onDiscard: releaseNewAvatar,
   })
 
+  const { dirtyFields } = formState
   const save = handleSubmit(async fields => {
-    if (!(await saving.run({ ...fields, avatar: newAvatar }))) return
+    // An untouched field may since have been changed on another phone.
+    const changed = Object.entries(fields).filter(([name]) => name in dirtyFields)
+    if (!(await saving.run({ ...Object.fromEntries(changed), avatar: newAvatar }))) return
     markSaved()
     navigation.goBack()
   })

@@ -6,7 +6,7 @@ const item = sql`
   SELECT * FROM (
     SELECT c.target_type AS "targetType",
       ${fromCaseItem(({ text }) => sql`coalesce(${text}, '')`)} AS text,
-      ${fromCaseItem(({ link = sql`'/profile'` }) => link)} AS link
+      ${fromCaseItem(({ link }) => link)} AS link
     FROM report_cases c WHERE c.id = alert.subject_id
   ) reported WHERE text IS NOT NULL`
 
