@@ -19,7 +19,7 @@ it('shows a sighting, its exact pin and its photo to the owner and its sender al
   const sighting = await addSighting(tom, id, { note: 'On our shed', photos: [photo] })
 
   expect(sighting).toMatchObject({ pin: bristol, author: { id: tom.id }, note: 'On our shed' })
-  expect(await sightingsSeenBy(maya, id)).toEqual([sighting])
+  expect(await sightingsSeenBy(maya, id)).toEqual([{ ...sighting, received: true }])
   expect(await sightingsSeenBy(tom, id)).toEqual([sighting])
   expect(await sightingsSeenBy(priya, id)).toEqual([])
   const readers = [maya, tom, priya, undefined]
@@ -46,11 +46,11 @@ it('alerts and mails the owner once, with a caution about money', async () => {
 })
 
 it('orders by when the cat was seen, and takes a fast clock for now', async () => {
-  const { maya, tom, id } = await search()
+  const { tom, id } = await search()
   const ahead = await addSighting(tom, id, { seenAt: '2099-01-01T00:00:00Z' })
   const earlier = await addSighting(tom, id, { seenAt: '2020-01-01T00:00:00Z' })
   expect(Date.parse(ahead.seenAt)).toBeLessThanOrEqual(Date.now())
-  expect(await sightingsSeenBy(maya, id)).toEqual([ahead, earlier])
+  expect(await sightingsSeenBy(tom, id)).toEqual([ahead, earlier])
 })
 
 it('takes a removed sighting’s alert and photo with it, for good', async () => {
@@ -73,10 +73,12 @@ it('hides a blocked member’s sightings, and takes no more', async () => {
   expect(await outcomeOf(addSighting(tom, id))).toBe('403 sender_refused')
 })
 
-it('takes none once the listing has ended, yet still answers a repeat', async () => {
+it('tells senders once that the listing has ended, takes no more, yet answers a repeat', async () => {
   const { maya, tom, id } = await search()
   const sighting = await addSighting(tom, id)
+  await addSighting(tom, id)
   await maya.api.setListingStatus({ id, status: 'found' })
+  expect(await alertTitlesOf(tom, 'listingEnded')).toEqual([expect.stringContaining('Biscuit')])
   expect(await outcomeOf(addSighting(tom, id))).toBe('409 search_over')
   expect(await addSighting(tom, id, { id: sighting.id })).toEqual(sighting)
 })

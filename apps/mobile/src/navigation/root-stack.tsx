@@ -62,6 +62,9 @@ import { NotificationsScreen } from '../screens/settings/NotificationsScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { UnsentScreen } from '../screens/settings/UnsentScreen'
 import { WhatsNewScreen } from '../screens/settings/WhatsNewScreen'
+import { NextStepsScreen } from '../screens/sightings/NextStepsScreen'
+import { ReportSightingScreen } from '../screens/sightings/ReportSightingScreen'
+import { SightingsScreen } from '../screens/sightings/SightingsScreen'
 import { MembersOnly } from './MembersOnly'
 import { ModeratorsOnly } from './ModeratorsOnly'
 import { RootLayout } from './RootLayout'
@@ -125,12 +128,19 @@ export const rootStack = createNativeStackNavigator({
         MyListings: { screen: MyListingsScreen, linking: 'profile/listings' },
         MyRequests: { screen: MyRequestsScreen, linking: 'clinic-requests' },
         NewMessage: { screen: NewMessageScreen, linking: 'messages/new' },
+        NextSteps: { screen: NextStepsScreen, linking: 'listings/:id/next-steps' },
         Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
         Passkeys: { screen: PasskeysScreen, linking: 'settings/passkeys' },
         RequestClinic: { screen: RequestClinicScreen, linking: 'clinics/request', options: rising },
         Review: { screen: ReviewScreen, linking: 'clinics/:id/review', options: rising },
+        ReportSighting: {
+          screen: ReportSightingScreen,
+          linking: 'listings/:id/sighting',
+          options: rising,
+        },
         SavedListings: { screen: SavedListingsScreen, linking: 'profile/saved' },
         Search: { screen: SearchScreen, linking: 'search' },
+        Sightings: { screen: SightingsScreen, linking: 'listings/:id/sightings' },
         Suspension: { screen: SuspensionScreen, linking: 'suspension' },
         Unsent: { screen: UnsentScreen, linking: 'unsent' },
         Vaccination: { screen: VaccinationScreen, options: rising },

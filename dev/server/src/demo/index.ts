@@ -8,6 +8,7 @@ import { addListings } from './listings'
 import { addMessages } from './messages'
 import { addPeople } from './people'
 import { addPosts } from './posts'
+import { addSightings } from './sightings'
 import { openTown } from './town'
 
 /** In order: a scene may use what an earlier one made. */
@@ -16,6 +17,7 @@ const scenes = [
   addPeople,
   addCats,
   addListings,
+  addSightings,
   addMessages,
   addClinics,
   addCompetitions,

@@ -14,6 +14,7 @@ export const sightingSchema = z
   .object({
     id: idField,
     listingId: idField,
+    received: z.boolean().meta({ description: 'True for the author of the listing.' }),
     author: memberSummarySchema.nullable().meta({ description: 'Null if sent from the web page.' }),
     pin: pointSchema.nullable().meta({ description: 'Exact. Only the app sends one.' }),
     place: z.string().nullable().meta({ description: 'In words. Only the web page sends one.' }),

@@ -26,6 +26,9 @@ export const toRadians = (degrees: number) => (degrees * Math.PI) / 180
 /** The same meridian, from -180 up to but not including 180. */
 export const wrapLongitude = (lng: number) => lng - 360 * Math.floor((lng + 180) / 360)
 
+/** As any map app takes it, to about a metre. */
+export const describePoint = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`
+
 /** The great-circle distance. */
 export function distanceKm(from: Point, to: Point): number {
   const haversine = (degrees: number) => Math.sin(toRadians(degrees) / 2) ** 2

@@ -3,12 +3,12 @@ import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
 import { memberVisibleTo, type ViewerId } from '../visibility'
 
-/** The select list of a `Sighting`, for `sightings s`. */
-export const sightingColumns = sql`
+/** The select list of a `Sighting`, for `sightings s` and its `listings l`. */
+export const sightingColumns = (viewerId: string): Sql => sql`
   s.id, s.listing_id AS "listingId", s.place, s.seen_at AS "seenAt", s.note, s.phone, s.email,
   CASE s.source WHEN 'app' THEN ${memberSummaryOf('s.author_id')} END AS author,
   CASE s.source WHEN 'app' THEN json_build_object('lat', s.lat, 'lng', s.lng) END AS pin,
-  ${photosOf('sightings', 's.id')} AS photos`
+  l.author_id = ${viewerId} AS received, ${photosOf('sightings', 's.id')} AS photos`
 
 /** Whether the author of `listings l` has blocked the address with this key. */
 export const isBlockedSender = (key: Buffer | Sql): Sql =>

@@ -16,7 +16,7 @@ export async function listSightings(
   const page = paging<Sighting>(newestFirst('s.seen_at', 's.id', 'seenAt'), input)
   return page.toPage(
     await db.all(sql`
-      SELECT ${sightingColumns} ${sightingsFor(viewerId)}
+      SELECT ${sightingColumns(viewerId)} ${sightingsFor(viewerId)}
         AND s.listing_id = ${input.listingId} AND ${page.after}
       ORDER BY ${page.orderBy} LIMIT ${page.size}`)
   )
@@ -29,7 +29,8 @@ export function createSighting(
 ): Promise<Sighting> {
   const { id } = input
   const read = () =>
-    db.one<Sighting>(sql`SELECT ${sightingColumns} ${sightingsFor(authorId)} AND s.id = ${id}`)
+    db.one<Sighting>(sql`
+      SELECT ${sightingColumns(authorId)} ${sightingsFor(authorId)} AND s.id = ${id}`)
 
   async function insert() {
     // A repeat succeeds even once the listing has ended or the limit is used up.

@@ -39,8 +39,8 @@ export const alertLooks: Record<AlertKind, { icon: LucideIcon; tone: Tone }> = {
   lostCatNearby: { icon: Siren, tone: 'danger' },
   reinstated: { icon: LockOpen, tone: 'success' },
   reply: { icon: Reply, tone: 'info' },
-  sighting: { icon: Eye, tone: 'accent' },
   restored: { icon: Eye, tone: 'success' },
+  sighting: { icon: Eye, tone: 'accent' },
   suspended: { icon: Lock, tone: 'danger' },
   votingOpened: { icon: Vote, tone: 'accent' },
 }

@@ -1,20 +1,15 @@
 import { useQuery } from '@tanstack/react-query'
 import type { LegalPage } from '@whiskerhood/shared'
-import { Linking } from 'react-native'
-import { useDevice } from '../../device/device'
 import { api } from '../../lib/api'
 import { keys } from '../../lib/queries/keys'
-import { showError } from '../../store/overlays'
-import { useLanguage } from '../use-language'
+import { useOpenPage } from '../use-open-page'
 
 /** Where to write to whoever runs the server, once that is known. */
 export const useContactEmail = () =>
   useQuery({ queryKey: keys.operator, queryFn: () => api.getOperator() }).data?.contactEmail
 
-/** Opens the community rules or the privacy notice in the browser, in the app's language. */
+/** Opens the community rules or the privacy notice. */
 export function useOpenLegalPage() {
-  const { serverUrl } = useDevice()
-  const language = useLanguage()
-  return (page: LegalPage) =>
-    Linking.openURL(`${serverUrl}/${page}?lang=${language}`).catch(showError)
+  const openPage = useOpenPage()
+  return (page: LegalPage) => openPage(`/${page}`)
 }

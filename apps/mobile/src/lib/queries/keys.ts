@@ -85,5 +85,9 @@ export const keys = {
     likes: (id: string) => ['posts', 'likes', id],
   },
   pushPermission: ['push-permission'],
+  sightings: {
+    of: (listingId: string) => ['sightings', 'list', listingId],
+    taken: (listingId: string) => ['sightings', 'taken', listingId],
+  },
   suspension: ['suspension'],
 }

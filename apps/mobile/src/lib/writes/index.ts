@@ -9,6 +9,7 @@ import { createListingWrites } from './listing-writes'
 import { createMemberWrites } from './member-writes'
 import { createMessageWrites } from './message-writes'
 import { createPostWrites } from './post-writes'
+import { createSightingWrites } from './sighting-writes'
 
 const allWrites = (context: WriteContext) => ({
   ...createAlertWrites(context),
@@ -20,6 +21,7 @@ const allWrites = (context: WriteContext) => ({
   ...createMemberWrites(context),
   ...createMessageWrites(context),
   ...createPostWrites(context),
+  ...createSightingWrites(context),
 })
 
 type Writes = ReturnType<typeof allWrites>

@@ -55,6 +55,7 @@ function NewListing({ kind, copyOf, onDiscarded }: DraftName & { onDiscarded: ()
     discardDraft()
     changeBrowsing({ segment: segmentOf(kind) })
     navigation.dispatch(StackActions.replace('Listing', { id }))
+    if (kind === 'missing') navigation.navigate('NextSteps', { id })
   })
 
   return (

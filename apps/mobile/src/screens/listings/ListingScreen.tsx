@@ -14,16 +14,22 @@ import { AuthorActions } from '../../components/listings/own/AuthorActions'
 import { AuthorMenuButton } from '../../components/listings/own/AuthorMenuButton'
 import { CorrectButton } from '../../components/listings/own/CorrectButton'
 import { QueuedStatus } from '../../components/outbox/QueuedStatus'
+import { SearchRows } from '../../components/sightings/SearchRows'
+import { UnderReview } from '../../components/sightings/UnderReview'
+import { IconButton } from '../../components/ui/IconButton'
 import { QueryView, shownData } from '../../components/ui/QueryView'
 import { Screen } from '../../components/ui/Screen'
 import { useListing, useUnsentListings } from '../../hooks/api/use-listings'
 import { useLanguage } from '../../hooks/use-language'
+import { usePoster } from '../../hooks/use-poster'
 import { useMember } from '../../store/session'
 
 function Published({ listing }: { listing: Listing }) {
   const navigation = useNavigation()
   const language = useLanguage()
-  const isOwn = useMember()?.id === listing.author.id
+  const member = useMember()
+  const poster = usePoster(listing.id)
+  const isOwn = member?.id === listing.author.id
   const isOpen = listing.status === 'open'
   const leave = () => navigation.goBack()
 
@@ -32,6 +38,7 @@ function Published({ listing }: { listing: Listing }) {
       title={listingKindNames[listing.kind][language]}
       actions={
         <>
+          {isOpen && !listing.hidden && <IconButton {...poster} />}
           <ShareButton listing={listing} />
           {isOwn ? (
             <AuthorMenuButton listing={listing} onDeleted={leave} />
@@ -44,7 +51,17 @@ function Published({ listing }: { listing: Listing }) {
         isOwn ? <AuthorActions listing={listing} /> : isOpen && <VisitorActions listing={listing} />
       }
     >
-      <ListingBody listing={listing} notice={<EndedNotice listing={listing} />}>
+      <ListingBody
+        listing={listing}
+        notice={
+          <>
+            <EndedNotice listing={listing} />
+            {member && listing.kind !== 'adoption' && (
+              <SearchRows listing={listing} isOwn={isOwn} />
+            )}
+          </>
+        }
+      >
         <AuthorCard listing={listing} />
         {isOpen && listing.kind !== 'adoption' && <Matches listing={listing} isOwn={isOwn} />}
       </ListingBody>
@@ -73,14 +90,16 @@ export function ListingScreen({ route }: StaticScreenProps<{ id: string }>) {
   }
   return (
     <Screen title={t('listings.one')}>
-      <QueryView
-        query={query}
-        bones={
-          <View className="p-4">
-            <ListingBones />
-          </View>
-        }
-      />
+      <UnderReview id={id} error={query.error}>
+        <QueryView
+          query={query}
+          bones={
+            <View className="p-4">
+              <ListingBones />
+            </View>
+          }
+        />
+      </UnderReview>
     </Screen>
   )
 }
