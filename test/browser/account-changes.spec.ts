@@ -56,11 +56,16 @@ test('deleting the account needs a connection, and leaves nothing on the phone',
   await expect.poll(() => server.query('SELECT FROM members')).toEqual([])
 })
 
-test('a web page deletes an account after a mailed code, without JavaScript', async ({
+test('a web page deletes an account after a mailed code, and its phone then forgets it', async ({
   server,
   openApp,
 }) => {
-  const { email, api } = await server.member('Maya')
+  const maya = await server.member('Maya')
+  const { email } = maya
+  await maya.api.createCat({ id: randomUUID(), name: 'Pepper' })
+  const phone = await openApp({ as: maya, at: '/cats' })
+  await expect(text(phone, 'Pepper')).toBeVisible()
+
   const page = await openApp({ at: `${server.url}/privacy?lang=es`, javaScriptEnabled: false })
   await page.getByRole('link', { name: 'en la web' }).click()
   await field(page, 'Correo electrónico').fill(email.toUpperCase())
@@ -75,5 +80,8 @@ test('a web page deletes an account after a mailed code, without JavaScript', as
   await field(page, 'Código').fill(server.inbox.newestCode(email).replace(/.../, '$& '))
   await button(page, 'Eliminar mi cuenta para siempre').click()
   await expect(heading(page, 'Tu cuenta se ha eliminado')).toBeVisible()
-  await expect(api.getMe()).rejects.toMatchObject({ code: 'unauthorized' })
+
+  await expect(text(phone, 'Your account is deleted')).toBeVisible()
+  expect((await storedData(phone)).values).not.toContain(maya.id)
+  expect((await recordedPush(phone)).calls).toContain('cancelAll')
 })

@@ -1,11 +1,20 @@
-import { CODE_LIFETIME_MINUTES, legalPages, legalPageTitles } from '@whiskerhood/shared'
+import {
+  CODE_LIFETIME_MINUTES,
+  DELETED_MESSAGE_DAYS,
+  legalPages,
+  legalPageTitles,
+} from '@whiskerhood/shared'
 import { Router } from 'express'
 import type { Parts } from '../parts'
 import { ALERT_LIFETIME_DAYS } from '../services/alerts/activity'
 import { pageLanguageOf, sendPage } from './render'
 
 /** The periods that the privacy notice names are the ones that the code keeps to. */
-const periods = { codeMinutes: CODE_LIFETIME_MINUTES, alertDays: ALERT_LIFETIME_DAYS }
+const periods = {
+  codeMinutes: CODE_LIFETIME_MINUTES,
+  alertDays: ALERT_LIFETIME_DAYS,
+  deletedMessageDays: DELETED_MESSAGE_DAYS,
+}
 
 export function createLegalPages({ settings }: Parts): Router {
   const router = Router()

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { ApiError, createClient, type Me, type Session } from '@whiskerhood/shared'
 import type { Device } from '../device/device'
+import { i18n } from '../i18n'
+import { showToast } from '../store/overlays'
 import { currentAccount, useSession } from '../store/session'
 import { openAccount } from './account'
 import { api } from './api'
@@ -8,6 +10,12 @@ import { sendRequest } from './http'
 
 const TOKEN_KEY = 'token'
 const MEMBER_KEY = 'v1/member'
+
+/** Speaks to the server whichever account is open, or none. */
+const clientOutsideAccount = ({ serverUrl }: Device, headers?: Record<string, string>) =>
+  createClient(request =>
+    sendRequest(serverUrl, { ...request, headers: { ...request.headers, ...headers } })
+  )
 
 async function enter(device: Device, session: Session | null, wasRefused = false): Promise<void> {
   useSession.getState().account?.close()
@@ -20,11 +28,27 @@ async function forgetSession({ secrets }: Device): Promise<void> {
   await Promise.allSettled([AsyncStorage.removeItem(MEMBER_KEY), secrets.remove(TOKEN_KEY)])
 }
 
-/** The account's unsent work stays on the phone for its next sign-in. */
+/** False unless the server says so. */
+const isDeleted = (device: Device, { id }: Me) =>
+  clientOutsideAccount(device)
+    .checkAccount({ id })
+    .then(
+      ({ exists }) => !exists,
+      () => false
+    )
+
+/** The account's unsent work stays on the phone for its next sign-in, if it can ever have one. */
 async function leaveRefused(device: Device): Promise<void> {
-  currentAccount().close()
+  const account = currentAccount()
+  const { member } = useSession.getState()
+  account.close()
   await forgetSession(device)
   await enter(device, null, true)
+
+  if (!member || !(await isDeleted(device, member))) return
+  await account.erase()
+  useSession.setState({ wasRefused: false })
+  showToast(i18n.t('deleteAccount.done'))
 }
 
 async function readSession(device: Device): Promise<Session | null> {
@@ -54,10 +78,9 @@ export async function renewSession(device: Device, session: Session): Promise<vo
   if (session.member.id !== useSession.getState().member?.id) throw new ApiError('passkey_refused')
   const headers = currentAccount().authHeaders
   await signIn(device, session)
-  const asBefore = createClient(request =>
-    sendRequest(device.serverUrl, { ...request, headers: { ...request.headers, ...headers } })
-  )
-  asBefore.signOut().catch(() => undefined)
+  clientOutsideAccount(device, headers)
+    .signOut()
+    .catch(() => undefined)
 }
 
 /** Removes the signed-in account from the phone, and goes on as a guest. */

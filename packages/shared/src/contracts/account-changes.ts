@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { Translated } from '../rules/languages'
 import { meSchema } from './accounts'
 import type { EndpointGroup } from './endpoint'
-import { codeField, emailField } from './fields'
+import { codeField, emailField, idField } from './fields'
 
 /** Said before an account is deleted, in the app and on the web page alike. */
 export const deletionWording = {
@@ -61,5 +61,13 @@ export const accountChangeEndpoints = {
     access: 'member',
     allowSuspended: true,
     input: z.object({ reviews: z.enum(['keep', 'delete']).default('keep') }),
+  },
+  checkAccount: {
+    summary: 'Ask whether an account still exists, as a phone does when its token is refused',
+    method: 'GET',
+    path: '/accounts/:id',
+    access: 'guest',
+    input: z.object({ id: idField }),
+    output: z.object({ exists: z.boolean() }),
   },
 } satisfies EndpointGroup

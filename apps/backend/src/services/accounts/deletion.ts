@@ -55,3 +55,7 @@ export async function deleteAccountWithCode(
 export async function purgeAccount(db: Queries, id: string): Promise<void> {
   await db.run(sql`DELETE FROM members WHERE id = ${id} AND deleted_at IS NOT NULL`)
 }
+
+export const checkAccount = (db: Queries, id: string) =>
+  db.one<{ exists: boolean }>(sql`
+    SELECT EXISTS (SELECT FROM members WHERE id = ${id} AND deleted_at IS NULL)`)

@@ -22,7 +22,7 @@ export const notifications = {
     messages: 'E-mailed only if a message stays unread',
     comments: 'On your posts and your comments',
     follows: 'When someone follows you',
-    vaccineReminders: 'A week and a day before a dose is due',
+    vaccineReminders: 'A week before a dose is due, and the day before',
     competitions: 'When voting opens, and the results',
     events: 'Changes to events you have joined',
   },

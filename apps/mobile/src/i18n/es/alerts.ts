@@ -25,7 +25,7 @@ export const notifications = {
     messages: 'Por correo solo si un mensaje sigue sin leer',
     comments: 'En tus publicaciones y tus comentarios',
     follows: 'Cuando alguien empieza a seguirte',
-    vaccineReminders: 'Una semana y un día antes de cada dosis',
+    vaccineReminders: 'Una semana antes de cada dosis, y la víspera',
     competitions: 'Cuando se abre la votación, y los resultados',
     events: 'Cambios en los eventos a los que te has apuntado',
   },
