@@ -13,8 +13,8 @@ export const openListing = (page: Page, name: string) =>
 /** Fills in the least that a listing needs. */
 export async function fillListing(page: Page, description: string) {
   await pickFromGallery(page, await catPhotos(1))
+  await button(page, 'Remove photo 1').waitFor()
   await field(page, 'Description').fill(description)
   await button(page, 'Use my location').click()
   await field(page, 'Area').waitFor()
-  await button(page, 'Remove photo 1').waitFor()
 }

@@ -14,7 +14,7 @@ import { TabBar, type TabLooks } from './TabBar'
 
 const looks: TabLooks = {
   Feed: { icon: House, label: 'feed.title' },
-  Listings: { icon: MapPin, label: 'listings.tab' },
+  Listings: { icon: MapPin, label: 'listings.title' },
   Clinics: { icon: Stethoscope, label: 'clinics.title' },
   Cats: { icon: Cat, label: 'cats.title' },
   Profile: { icon: UserRound, label: 'profile.title' },

@@ -1,9 +1,17 @@
 import { clsx } from 'clsx'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, View, type NativeScrollEvent } from 'react-native'
+import {
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native'
 import type { AnyPhoto } from '../../lib/photos/local-photos'
 import { PhotoImage } from './PhotoImage'
+
+const aspectRatio = 8 / 5
 
 interface Props {
   photos: AnyPhoto[]
@@ -14,6 +22,7 @@ interface Props {
 /** Photos to swipe through. Only the first is fetched until someone does. */
 export function PhotoCarousel({ photos, size, onPress }: Props) {
   const { t } = useTranslation()
+  const [width, setWidth] = useState(useWindowDimensions().width)
   const [shown, setShown] = useState(0)
   const [lastFetched, setLastFetched] = useState(0)
   const total = photos.length
@@ -25,7 +34,11 @@ export function PhotoCarousel({ photos, size, onPress }: Props) {
   }
 
   return (
-    <View className="aspect-[8/5] w-full bg-track">
+    <View
+      className="w-full bg-track"
+      style={{ aspectRatio }}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       <ScrollView
         horizontal
         pagingEnabled
@@ -33,7 +46,6 @@ export function PhotoCarousel({ photos, size, onPress }: Props) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={event => follow(event.nativeEvent)}
-        contentContainerStyle={{ width: `${total * 100}%` }}
       >
         {photos.map((photo, index) => (
           <Pressable
@@ -41,7 +53,8 @@ export function PhotoCarousel({ photos, size, onPress }: Props) {
             role="button"
             aria-label={photo.alt ?? t('photos.position', { number: index + 1, total })}
             onPress={() => onPress(index)}
-            className="aspect-[8/5] h-full active:opacity-90"
+            className="active:opacity-90"
+            style={{ width, aspectRatio }}
           >
             {index <= lastFetched && <PhotoImage photo={photo} size={size} />}
           </Pressable>

@@ -22,7 +22,7 @@ export function PlaceGate({ why, children }: Props) {
 
   if (place) return children(place)
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="grow pb-14">
       <EmptyState title={t('places.title')} body={why}>
         <PlaceButtons {...choice} />
         <Text variant="caption" color="muted" className="text-center">

@@ -1,6 +1,5 @@
 export const listings = {
   title: 'Adopt & Missing',
-  tab: 'Adopt & Missing',
   one: 'Listing',
   segments: { adoption: 'Adoption', missing: 'Missing' },
   whyPlace: 'We use a place to show the cats near you, and how far away each one is.',
@@ -160,8 +159,7 @@ export const savedListings = {
 
 export const alertArea = {
   title: 'Alert area',
-  about:
-    'Hear once of each new listing in this area. Missing and found cats also come by e-mail, so that you can help look.',
+  about: 'Hear once of each new listing in this area. Missing and found cats also come by e-mail.',
   offer: 'Want to hear when a cat is lost, found or needs a home within {{value}} km of here?',
   accept: 'Alert me',
   decline: 'Not now',

@@ -1,6 +1,5 @@
 export const listings = {
-  title: 'Adopción y perdidos',
-  tab: 'Anuncios',
+  title: 'Anuncios',
   one: 'Anuncio',
   segments: { adoption: 'Adopción', missing: 'Perdidos' },
   whyPlace: 'Usamos un lugar para mostrarte los gatos cercanos y a qué distancia está cada uno.',
@@ -95,7 +94,7 @@ export const listingForm = {
     day: 'Encontrado el',
   },
   editTitle: 'Editar anuncio',
-  chooseCat: 'Rellenar desde Mis gatos',
+  chooseCat: 'Elegir de Mis gatos',
   whichCat: '¿Qué gato?',
   linkedCat: 'De Mis gatos',
   unlinkCat: 'Desvincular a {{name}}',
@@ -166,7 +165,7 @@ export const savedListings = {
 export const alertArea = {
   title: 'Zona de avisos',
   about:
-    'Te avisamos una vez de cada anuncio nuevo en esta zona. Los gatos perdidos y encontrados llegan también por correo, para que puedas ayudar a buscar.',
+    'Te avisamos una vez de cada anuncio nuevo en esta zona. Los gatos perdidos y encontrados llegan también por correo.',
   offer:
     '¿Te avisamos si un gato se pierde, aparece o busca hogar a menos de {{value}} km de aquí?',
   accept: 'Avisadme',

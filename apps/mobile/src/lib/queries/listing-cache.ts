@@ -31,7 +31,7 @@ export function forgetListing(id: string): void {
   changePosts(post => (post.listing?.id === id ? { ...post, listing: null } : post))
 }
 
-/** The listing as far as any list knows it. */
+/** The listing as far as a cached list knows it. */
 export function findListed(id: string): Listing | undefined {
   const summary = queryClient
     .getQueriesData<Pages<ListingSummary>>({ queryKey: keys.listings.lists })

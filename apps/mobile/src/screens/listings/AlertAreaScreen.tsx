@@ -55,7 +55,9 @@ function Editor({ area }: { area: Area | null }) {
       submitLabel={area ? undefined : t('alertArea.accept')}
       onSave={({ pin, radiusKm }) => setting.run({ ...pin, radiusKm })}
     >
-      <Text>{t('alertArea.about')}</Text>
+      <Text variant="small" color="muted">
+        {t('alertArea.about')}
+      </Text>
       <PinField
         control={control}
         name="pin"

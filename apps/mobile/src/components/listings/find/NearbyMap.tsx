@@ -46,6 +46,7 @@ export function NearbyMap({ place }: { place: Point }) {
   const search = useListingSearch(place)
   const pins = useListingPins(search)
   const [selectedIds, setSelectedIds] = useState<string[]>([])
+  const selected = pins.items.filter(pin => selectedIds.includes(pin.id))
 
   return (
     <View className="mt-2 flex-1">
@@ -54,16 +55,18 @@ export function NearbyMap({ place }: { place: Point }) {
         items={pins.items}
         labelOf={pin => listingTitle(pin, language)}
         selectedIds={selectedIds}
-        onSelect={selected => setSelectedIds(selected.map(pin => pin.id))}
+        onSelect={tapped => setSelectedIds(tapped.map(pin => pin.id))}
       >
-        <View className="max-h-52 pl-4 pr-[88px]">
-          <FlatList
-            data={pins.items.filter(pin => selectedIds.includes(pin.id))}
-            renderItem={({ item }) => <PinCard pin={item} />}
-            initialNumToRender={3}
-            windowSize={3}
-          />
-        </View>
+        {selected.length > 0 && (
+          <View className="mb-16 max-h-44 px-4">
+            <FlatList
+              data={selected}
+              renderItem={({ item }) => <PinCard pin={item} />}
+              initialNumToRender={3}
+              windowSize={3}
+            />
+          </View>
+        )}
       </ClusterMap>
       <MapNotice pins={pins} />
     </View>
