@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native'
 import { useCatFacts } from '../../hooks/use-cat-facts'
 import type { OwnCat } from '../../lib/cats/records'
 import { Card } from '../ui/Card'
+import { Icon } from '../ui/Icon'
 import { Bone } from '../ui/Skeleton'
-import { Tag } from '../ui/Tag'
 import { Text } from '../ui/Text'
 import { CatPhoto } from './CatPhoto'
 import { UnsentTag } from './UnsentTag'
@@ -23,7 +23,18 @@ export function CatCard({ cat }: { cat: OwnCat }) {
       className="grow active:opacity-70"
     >
       <Card className="grow">
-        <CatPhoto photo={cat.photo} size="cover" />
+        <View>
+          <CatPhoto photo={cat.photo} size="cover" />
+          {!cat.isPublic && (
+            <View
+              role="img"
+              aria-label={t('cats.private')}
+              className="absolute bottom-2 right-2 rounded-full bg-card p-1.5"
+            >
+              <Icon of={Lock} size={14} />
+            </View>
+          )}
+        </View>
         <View className="p-3">
           <Text variant="bodyStrong" numberOfLines={2}>
             {cat.name}
@@ -36,9 +47,6 @@ export function CatCard({ cat }: { cat: OwnCat }) {
         </View>
         <View className="absolute inset-x-2 top-1">
           <UnsentTag recordId={cat.id} />
-          {!cat.isPublic && (
-            <Tag isPill icon={Lock} label={t('cats.private')} className="mt-1 self-start" />
-          )}
         </View>
       </Card>
     </Pressable>

@@ -1,6 +1,6 @@
+import { daysBetween } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { daysBetween } from '@whiskerhood/shared'
 import { useEntries, useToday } from '../../hooks/use-cats'
 import { useFormat } from '../../hooks/use-format'
 import { plotWeights } from '../../lib/cats/weight-chart'

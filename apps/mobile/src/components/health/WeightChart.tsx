@@ -38,16 +38,13 @@ export function WeightChart({ plot }: { plot: ReturnType<typeof plotWeights> }) 
           {gridLines.map(({ y, grams }) => (
             <Fragment key={grams}>
               <Line x1={LEFT - 6} x2={width} y1={down(y)} y2={down(y)} stroke={colors.hairline} />
-              <Text x={0} y={down(y) + 4}>
-                {format.decimal(grams / 1000)}
-              </Text>
+              <Text transform={`translate(0 ${down(y) + 4})`}>{format.decimal(grams / 1000)}</Text>
             </Fragment>
           ))}
           {dayLabels.map(({ x, day }) => (
             <Text
               key={day}
-              x={x === 1 ? width : across(x)}
-              y={HEIGHT - 5}
+              transform={`translate(${x === 1 ? width : across(x)} ${HEIGHT - 5})`}
               textAnchor={x === 1 ? 'end' : 'middle'}
             >
               {labelOf(day)}

@@ -13,7 +13,7 @@ type Props<Values extends FieldValues> = ComponentProps<typeof TextField<Values>
 export function SuggestingField<Values extends FieldValues>(props: Props<Values>) {
   const { suggestions, ...input } = props
   const { field } = useController({ control: input.control, name: input.name })
-  const typed = foldText((field.value as string | null | undefined) ?? '')
+  const typed = foldText(field.value ?? '')
   const matches = suggestions.filter(
     suggestion => foldText(suggestion).includes(typed) && foldText(suggestion) !== typed
   )

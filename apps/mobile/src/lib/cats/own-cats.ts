@@ -1,6 +1,6 @@
-import type { AlertToggles } from '../alerts/toggles'
 import { i18n } from '../../i18n'
 import { showToast } from '../../store/overlays'
+import type { AlertToggles } from '../alerts/toggles'
 import { onResume } from '../connection'
 import { oneAtATime } from '../one-at-a-time'
 import type { OutboxStore } from '../outbox/write'
