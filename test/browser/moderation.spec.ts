@@ -15,7 +15,7 @@ test('acceptance 10: a third report hides a post from the feed', async ({ server
   await button(page, 'Report post').click()
   await field(page, 'Note (optional)').fill('He asked me for a deposit')
   await button(page, 'Send report').click()
-  await expect(text(page, 'Fill this in.')).toBeVisible()
+  await expect(text(page, 'Choose one.')).toBeVisible()
   await option(page, 'Scam').click()
   await button(page, 'Send report').click()
 

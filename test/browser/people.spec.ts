@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { addComment, addPost } from '../../apps/backend/test/support/calls'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
@@ -129,4 +130,38 @@ test('a member can be blocked from their profile or their post', async ({ server
   await answerDialog(page, 'Block')
   await expect(heading(page, 'No posts yet')).toBeVisible()
   expect((await ana.api.listBlocked({})).items).toHaveLength(2)
+})
+
+test('a block empties both badges of three messages and a comment', async ({ server, openApp }) => {
+  const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(server.member))
+  const post = await addPost(ben)
+  await addComment(ben, post.id, { replyToId: (await addComment(ana, post.id)).id })
+  for (const words of ['Hello', 'Hello?', 'Answer me']) {
+    await ben.api.sendMessage({ id: randomUUID(), recipientId: ana.id, text: words })
+  }
+  const page = await openApp({ as: ana })
+  await expect(button(page, 'Messages, 3 unread')).toBeVisible()
+  await expect(button(page, 'Activity, 1 unread')).toBeVisible()
+
+  await button(page, 'Options for the post by Ben').click()
+  await button(page, 'Block Ben').click()
+  await answerDialog(page, 'Block')
+  await expect(button(page, 'Messages')).toBeVisible()
+  await expect(button(page, 'Activity')).toBeVisible()
+})
+
+test('a phone that was closed during a block drops old posts too', async ({ server, openApp }) => {
+  const [ana, ben, cy] = await Promise.all(['Ana', 'Ben', 'Cy'].map(server.member))
+  await addPost(cy, { text: 'A kind post' })
+  await addPost(ben, { text: 'A rude post' })
+  const page = await openApp({ as: ana })
+  await expect.poll(async () => (await storedData(page)).values).toContain('A rude post')
+
+  await page.goto('about:blank')
+  await ana.api.blockMember({ id: ben.id })
+  // More than a page, so that the newest one says nothing about the old post.
+  await Promise.all(Array.from({ length: 21 }, () => addPost(cy)))
+  await page.goto('/')
+  await expect(article(page, 'A kind post')).toBeVisible()
+  await expect(article(page, 'A rude post')).toBeHidden()
 })

@@ -110,7 +110,7 @@ export async function openAccount(
       socket.on('connect', cats.refresh)
       if (session) cats.start()
       followAlerts(socket, notify)
-      followSafety(socket)
+      followSafety(socket, api)
       chat.resume()
       onResume(signal, chat.resume)
       socket.start()

@@ -12,6 +12,9 @@ export const requiredExplanation: Translated = { en: 'Fill this in.', es: 'Relle
 
 function explanationOf(issue: z.core.$ZodRawIssue): Translated {
   if (issue.code === 'custom' && issue.params) return issue.params.explanation as Translated
+  if (issue.code === 'invalid_value' && issue.input === undefined) {
+    return { en: 'Choose one.', es: 'Elige una opción.' }
+  }
   if (issue.input === undefined) return requiredExplanation
   if (issue.code === 'too_big') {
     return { en: `The most allowed is ${issue.maximum}.`, es: `El máximo es ${issue.maximum}.` }

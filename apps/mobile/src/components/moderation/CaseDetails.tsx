@@ -23,14 +23,14 @@ export function CaseDetails({ reportCase }: { reportCase: ReportCase }) {
 
   return (
     <>
-      <CaseTags reportCase={reportCase} />
-      {author && authorStatus && (
-        <Card className="p-3.5">
+      <Card className="gap-3 p-3.5">
+        {author && authorStatus && (
           <MemberLine member={author}>
             <StatusButton member={author} status={authorStatus} />
           </MemberLine>
-        </Card>
-      )}
+        )}
+        <CaseTags reportCase={reportCase} />
+      </Card>
       {snapshots.size > 0 && (
         <Section title={t('moderation.asReported')}>
           {[...snapshots].map(([version, snapshot]) => (

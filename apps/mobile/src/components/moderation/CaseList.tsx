@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { reportTargetNames, type ReportCaseSummary } from '@whiskerhood/shared'
 import type { ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import type { PagedQuery } from '../../hooks/api/use-paged-query'
 import { useLanguage } from '../../hooks/use-language'
 import { PhotoImage } from '../photos/PhotoImage'
-import { Card } from '../ui/Card'
+import { CardBones } from '../ui/CardBones'
+import { CardLink } from '../ui/CardLink'
 import { PagedList } from '../ui/PagedList'
-import { Bone } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
 import { Age } from './Age'
 import { CaseTags } from './CaseTags'
@@ -21,33 +21,27 @@ function CaseRow({ reportCase }: { reportCase: ReportCaseSummary }) {
   const since = openedAt ?? hiddenAt
 
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('Case', { id })}
-      className="pb-3 active:opacity-70"
-    >
-      <Card className="gap-2.5 p-3.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-            {[reportTargetNames[targetType][language], author?.displayName]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-          {since && <Age instant={since} />}
-        </View>
-        <View className="flex-row items-start gap-3">
-          <Text variant="small" numberOfLines={3} className="flex-1">
-            {content?.text}
-          </Text>
-          {photo && (
-            <View className="h-16 w-16 overflow-hidden rounded-control bg-track">
-              <PhotoImage photo={photo} />
-            </View>
-          )}
-        </View>
-        <CaseTags reportCase={reportCase} />
-      </Card>
-    </Pressable>
+    <CardLink onPress={() => navigation.navigate('Case', { id })} className="gap-2.5 p-3.5">
+      <View className="flex-row items-center gap-2">
+        <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+          {[reportTargetNames[targetType][language], author?.displayName]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        {since && <Age instant={since} />}
+      </View>
+      <View className="flex-row items-start gap-3">
+        <Text variant="small" numberOfLines={3} className="flex-1">
+          {content?.text}
+        </Text>
+        {photo && (
+          <View className="h-16 w-16 overflow-hidden rounded-control bg-track">
+            <PhotoImage photo={photo} />
+          </View>
+        )}
+      </View>
+      <CaseTags reportCase={reportCase} />
+    </CardLink>
   )
 }
 
@@ -55,6 +49,6 @@ export const CaseList = (props: { list: PagedQuery<ReportCaseSummary>; empty: Re
   <PagedList
     {...props}
     renderItem={reportCase => <CaseRow reportCase={reportCase} />}
-    bones={<Bone className="mb-3 h-32 rounded-card" />}
+    bones={<CardBones />}
   />
 )

@@ -35,7 +35,7 @@ function DecisionButton({ id, decision, label }: Choice) {
       />
       {isAsking && (
         <ReasonSheet
-          subjectId={id}
+          subjectId={`${id}/${decision}`}
           title={t(`moderation.decisions.${decision}.title`)}
           confirmLabel={label}
           isDestructive={decision === 'hide'}
@@ -52,7 +52,7 @@ export function DecisionBar({ reportCase }: { reportCase: ReportCase }) {
   const { t } = useTranslation()
   const { id, openedAt, hiddenAt, current } = reportCase
   const clearing = hiddenAt && current ? 'restore' : 'dismiss'
-  const isOnShow = current && !hiddenAt
+  const hiding = hiddenAt ? 'moderation.keepHidden' : 'moderation.decisions.hide.action'
   return (
     <View className="flex-row gap-2">
       <DecisionButton
@@ -61,11 +61,7 @@ export function DecisionBar({ reportCase }: { reportCase: ReportCase }) {
         label={t(`moderation.decisions.${clearing}.action`)}
       />
       {openedAt && (
-        <DecisionButton
-          id={id}
-          decision="hide"
-          label={t(isOnShow ? 'moderation.decisions.hide.action' : 'moderation.uphold')}
-        />
+        <DecisionButton id={id} decision="hide" label={t(current ? hiding : 'moderation.uphold')} />
       )}
     </View>
   )

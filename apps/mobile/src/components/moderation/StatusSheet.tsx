@@ -17,7 +17,7 @@ export function StatusSheet({ member, status, onClose }: Props) {
   const { t } = useTranslation()
   return (
     <ReasonSheet
-      subjectId={member.id}
+      subjectId={`${member.id}/${status}`}
       title={t(`moderation.statuses.${status}.title`, { name: member.displayName })}
       hint={t(`moderation.statuses.${status}.hint`)}
       confirmLabel={t(`moderation.statuses.${status}.action`)}

@@ -1,69 +1,53 @@
-import { useNavigation } from '@react-navigation/native'
 import {
   fullProfileInput,
   MAX_BIO_LENGTH,
   MAX_NAME_LENGTH,
   type MemberProfile,
 } from '@whiskerhood/shared'
-import { useState } from 'react'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
 import { useSaveProfile } from '../../hooks/api/use-members'
 import { useCheckedForm } from '../../hooks/use-form'
-import { useLeaveGuard } from '../../hooks/use-leave-guard'
 import type { AnyPhoto } from '../../lib/photos/local-photos'
-import { usePicking } from '../../lib/photos/picker'
 import { currentAccount } from '../../store/session'
-import { Button } from '../ui/Button'
-import { Screen } from '../ui/Screen'
+import { FormScreen } from '../ui/FormScreen'
 import { TextField } from '../ui/TextField'
 import { AvatarPicker } from './AvatarPicker'
 
+/** `avatar` stays undefined until the photo is changed or removed. */
+const schema = fullProfileInput.extend({ avatar: z.custom<AnyPhoto>().nullish() })
+
 export function ProfileEditor({ profile }: { profile: MemberProfile }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const isPicking = usePicking() !== null
   const saving = useSaveProfile()
-  const [newAvatar, setNewAvatar] = useState<AnyPhoto | null>()
-  const { control, handleSubmit, formState } = useCheckedForm(fullProfileInput, {
+  const form = useCheckedForm(schema, {
     displayName: profile.displayName,
     city: profile.city ?? '',
     bio: profile.bio ?? '',
+    avatar: undefined,
   })
-
+  const { control } = form
+  const { dirtyFields } = form.formState
+  const { value: newAvatar, onChange: setAvatar } = useController({ control, name: 'avatar' }).field
   const releaseNewAvatar = () => void currentAccount().photos.release(newAvatar ? [newAvatar] : [])
-  const markSaved = useLeaveGuard(formState.isDirty || newAvatar !== undefined, {
-    onDiscard: releaseNewAvatar,
-  })
 
-  const { dirtyFields } = formState
-  const save = handleSubmit(async fields => {
+  function save({ avatar, ...fields }: z.output<typeof schema>) {
     // An untouched field may since have been changed on another phone.
-    const changed = Object.entries(fields).filter(([name]) => name in dirtyFields)
-    if (!(await saving.run({ ...Object.fromEntries(changed), avatar: newAvatar }))) return
-    markSaved()
-    navigation.goBack()
-  })
+    const changed = Object.entries(fields).filter(
+      ([name]) => dirtyFields[name as keyof typeof fields]
+    )
+    return saving.run({ ...Object.fromEntries(changed), avatar })
+  }
 
   return (
-    <Screen
-      title={t('profile.edit')}
-      isTask
-      scrolls
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={saving.isBusy}
-          isDisabled={isPicking}
-          onPress={save}
-        />
-      }
-    >
+    <FormScreen title={t('profile.edit')} form={form} onSave={save} onDiscard={releaseNewAvatar}>
       <AvatarPicker
         member={profile}
         photo={newAvatar === undefined ? profile.avatar : newAvatar}
         onChange={photo => {
           releaseNewAvatar()
-          setNewAvatar(photo)
+          setAvatar(photo)
         }}
       />
       <TextField
@@ -89,6 +73,6 @@ export function ProfileEditor({ profile }: { profile: MemberProfile }) {
         max={MAX_BIO_LENGTH}
         multiline
       />
-    </Screen>
+    </FormScreen>
   )
 }

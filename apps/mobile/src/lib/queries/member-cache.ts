@@ -10,15 +10,23 @@ export const withFollow = (profile: MemberProfile, followed: boolean): MemberPro
     ? profile
     : { ...profile, followed, followerCount: profile.followerCount + (followed ? 1 : -1) }
 
+/** Takes members' posts and comments out of their lists, where the reader keeps their position. */
+export function removeWritingBy(ids: string[]): void {
+  for (const queryKey of [keys.posts.lists, keys.comments.all]) {
+    changeLists<Post | Comment>(queryKey, items =>
+      items.filter(item => !ids.includes(item.author.id))
+    )
+  }
+  changePosts(post =>
+    post.listing && ids.includes(post.listing.authorId) ? { ...post, listing: null } : post
+  )
+}
+
 /** After a block: removes all that is cached of a member, and fetches again whatever counted them. */
 export async function forgetMember(id: string): Promise<void> {
-  const cache = queryClient.getQueryCache()
-  // These change in place, so that the reader keeps their position.
-  for (const queryKey of [keys.posts.lists, keys.comments.all]) {
-    changeLists<Post | Comment>(queryKey, items => items.filter(item => item.author.id !== id))
-  }
-  changePosts(post => (post.listing?.authorId === id ? { ...post, listing: null } : post))
+  removeWritingBy([id])
 
+  const cache = queryClient.getQueryCache()
   // A feed never reloads under its reader. Its head brings the new counts.
   const feeds = [keys.posts.feed('all'), keys.posts.feed('following')].map(queryKey =>
     cache.find({ queryKey })

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { LogEntryCard } from '../../components/moderation/LogEntryCard'
 import { NothingToModerate } from '../../components/moderation/NothingToModerate'
+import { CardBones } from '../../components/ui/CardBones'
 import { PagedList } from '../../components/ui/PagedList'
 import { Screen } from '../../components/ui/Screen'
-import { Bone } from '../../components/ui/Skeleton'
 import { useModerationLog } from '../../hooks/api/use-moderation'
 
 export function ModerationLogScreen() {
@@ -18,7 +18,7 @@ export function ModerationLogScreen() {
             <LogEntryCard entry={entry} />
           </View>
         )}
-        bones={<Bone className="mb-3 h-24 rounded-card" />}
+        bones={<CardBones />}
         empty={<NothingToModerate list="log" />}
       />
     </Screen>

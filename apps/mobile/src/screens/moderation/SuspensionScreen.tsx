@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { Button } from '../../components/ui/Button'
 import { Card } from '../../components/ui/Card'
+import { CardBones } from '../../components/ui/CardBones'
 import { EmptyState } from '../../components/ui/EmptyState'
 import { QueryView } from '../../components/ui/QueryView'
 import { Screen } from '../../components/ui/Screen'
 import { Section } from '../../components/ui/Section'
-import { Bone } from '../../components/ui/Skeleton'
 import { Text } from '../../components/ui/Text'
 import { useSuspension } from '../../hooks/api/use-moderation'
 import { useFormat } from '../../hooks/use-format'
@@ -18,7 +18,7 @@ function Explanation() {
   const { t } = useTranslation()
   const format = useFormat()
   return (
-    <QueryView query={useSuspension()} bones={<Bone className="h-40 rounded-card" />}>
+    <QueryView query={useSuspension()} bones={<CardBones />}>
       {({ reason, since, contactEmail }) => (
         <>
           <Text>{t('suspension.intro')}</Text>

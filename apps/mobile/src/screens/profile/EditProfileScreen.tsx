@@ -1,25 +1,19 @@
 import { useTranslation } from 'react-i18next'
-import { ProfileBones } from '../../components/profile/ProfileBones'
 import { ProfileEditor } from '../../components/profile/ProfileEditor'
-import { QueryView } from '../../components/ui/QueryView'
-import { Screen } from '../../components/ui/Screen'
+import { EditorLoader } from '../../components/ui/EditorLoader'
 import { useProfile } from '../../hooks/api/use-members'
 import { useMember } from '../../store/session'
 
-function LoadedEditor({ id }: { id: string }) {
+function ProfileLoader({ id }: { id: string }) {
   const { t } = useTranslation()
-  const query = useProfile(id)
-  if (query.data) return <ProfileEditor profile={query.data} />
   return (
-    <Screen title={t('profile.edit')} isTask>
-      <QueryView query={query} bones={<ProfileBones />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <EditorLoader title={t('profile.edit')} query={useProfile(id)}>
+      {profile => <ProfileEditor profile={profile} />}
+    </EditorLoader>
   )
 }
 
 export function EditProfileScreen() {
   const member = useMember()
-  return member && <LoadedEditor id={member.id} />
+  return member && <ProfileLoader id={member.id} />
 }
