@@ -1,4 +1,4 @@
-import { hasErrorCode, parseInput } from '@whiskerhood/shared'
+import { allowRecentCode, parseInput } from '@whiskerhood/shared'
 import { Router, type Request, type Response } from 'express'
 import { readFormBody, withUploadedFile } from '../../middleware/body'
 import { clientOf } from '../../middleware/caller'
@@ -64,10 +64,7 @@ export function createSightingPages(parts: Parts): Router {
       const [data, values] = [await formFor(request), {}]
       await keepFormIfRefused(response, { ...detailsStep, data, values }, async () => {
         await receiveDetails(request, response, values)
-        await mailCodeFor(request, values).catch((error: unknown) => {
-          // They went back to change a word, and the code that they have still works.
-          if (!hasErrorCode(error, 'code_just_sent')) throw error
-        })
+        await mailCodeFor(request, values).catch(allowRecentCode)
         sendPage(response, codeStep.template, { ...data, form: { values } })
       })
     })
