@@ -19,6 +19,7 @@
   color: #1f2933;
   font-size: 2.7cqw;
   line-height: 1.3;
+  text-wrap: balance;
 }
 .poster.missing {
   --banner: #b91c1c;
@@ -56,7 +57,6 @@
 .area {
   font-size: 3.5cqw;
   font-weight: 700;
-  text-wrap: balance;
 }
 .traits {
   display: flex;

@@ -23,7 +23,8 @@ export function sightingParagraphs(
     ...(sign ? [scamCautions[sign][language]] : []),
     ...line('place', place ?? onTheMap[language]),
     ...line('time', describeMinutesAgo(minutesEarlier)[language]),
-    ...line('note', note),
+    // On one line and in quotes, so that a stranger's words cannot pass for ours.
+    ...line('note', note && `“${note.replace(/\s+/g, ' ')}”`),
     ...line('phone', phone),
     ...line('email', email),
   ]

@@ -26,6 +26,7 @@ export function sendPage(response: Response, template: string, data: PageData): 
     ...data,
     title: typeof data.title === 'string' ? data.title : data.title[language],
     language,
+    isPosted: response.req.method === 'POST',
     t: (text: Translated) => text[language],
     link: (path: string) => `${path}?lang=${language}`,
   })

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import { useEffect, useEffectEvent, useMemo } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useLocate } from '../../hooks/use-locate'
 import { useHasMap, usePlacePickers } from '../../hooks/use-place'
 import { nameOfPlace } from '../../lib/places/cities'
@@ -53,18 +53,20 @@ export function PinField<Values extends FieldValues>(props: Props<Values>) {
   const where = town ? t('places.near', { name: town }) : t('places.pin')
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Pressable
-        role="button"
-        onPress={choose}
-        className={clsx(
-          'overflow-hidden rounded-control border bg-card active:opacity-70',
-          fieldState.error ? 'border-danger' : 'border-outline'
-        )}
-      >
-        {pin && <MapPreview point={pin} circleKm={circleKm} hasPin />}
-        <Row icon={MapPin} label={pin ? where : action} detail={pin ? action : undefined} />
-      </Pressable>
+    <View>
+      <Field label={label} hint={hint} error={fieldState.error?.message}>
+        <Pressable
+          role="button"
+          onPress={choose}
+          className={clsx(
+            'overflow-hidden rounded-control border bg-card active:opacity-70',
+            fieldState.error ? 'border-danger' : 'border-outline'
+          )}
+        >
+          {pin && <MapPreview point={pin} circleKm={circleKm} hasPin />}
+          <Row icon={MapPin} label={pin ? where : action} detail={pin ? action : undefined} />
+        </Pressable>
+      </Field>
       <Button
         variant="link"
         isCompact
@@ -75,6 +77,6 @@ export function PinField<Values extends FieldValues>(props: Props<Values>) {
         className="-ml-2 self-start"
       />
       {locating.fault && <LocationNotice fault={locating.fault} />}
-    </Field>
+    </View>
   )
 }

@@ -52,7 +52,11 @@ export function SightingRow({ sighting, about, isSelected, onShow }: Props) {
         {/* Never links: anyone with an e-mail address can write here. */}
         {note && <Text selectable>{note}</Text>}
         {received && <ScamCaution text={[place, note].join('\n')} />}
-        <PhotoGrid photos={photos} />
+        {photos.length > 0 && (
+          <View className="w-36">
+            <PhotoGrid photos={photos} />
+          </View>
+        )}
         {pin && hasMap && (
           <Button
             variant="link"
