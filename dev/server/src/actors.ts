@@ -44,7 +44,11 @@ export async function signIn(
   return { ...member, token, api: connect(url, bearer(token)) }
 }
 
-export function uploadPhoto({ api }: Actor, file: Buffer, visibility?: PhotoVisibility) {
+export function uploadPhoto(
+  { api }: Pick<Actor, 'api'>,
+  file: Buffer,
+  visibility?: PhotoVisibility
+) {
   const form = new FormData()
   form.append('photo', new Blob([new Uint8Array(file)]), 'photo')
   return api.uploadPhoto({ visibility }, { form })
