@@ -5,6 +5,7 @@ import type { Point } from '@whiskerhood/shared'
 import { relaySockets } from './network'
 import { servePreview } from './preview-site'
 import { installPushRecorder } from './push-recorder'
+import { storedSession } from './stored-session'
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts with this member's token already on the phone. */
@@ -23,11 +24,6 @@ interface Fixtures {
   /** Opens the app on a new phone. */
   openApp: (options?: PhoneOptions) => Promise<Page>
 }
-
-const storedSession = ({ token, api, ...member }: Actor) => [
-  { name: 'keychain/token', value: token },
-  { name: 'v1/member', value: JSON.stringify(member) },
-]
 
 /** Chromium logs every refused or cut request, and many tests cause one on purpose. */
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection)/
