@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
+import { enablePasskeys } from './support/passkeys'
 import { recordedPush } from './support/push-recorder'
 import { answerDialog, button, field, heading, storedData, text } from './support/screen'
 
@@ -28,6 +29,25 @@ test('changing e-mail long after signing in asks for a new sign-in first', async
   await expect(maya.api.getMe()).rejects.toMatchObject({ code: 'unauthorized' })
   await page.reload()
   await expect(button(page, 'E-mail maya@example.org')).toBeVisible()
+})
+
+test('someone who has lost their old mailbox changes it with a passkey', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ as: await server.member(), at: '/settings/passkeys' })
+  await enablePasskeys(page)
+  await button(page, 'Add a passkey').click()
+  await expect(text(page, /^Added /)).toBeVisible()
+  await server.query(`UPDATE sessions SET created_at = now() - interval '1 day'`)
+
+  await page.goto('/settings/email')
+  await field(page, 'New e-mail').fill('maya@example.org')
+  await button(page, 'Send me a code').click()
+  await button(page, 'Sign in with a passkey').click()
+  await expect(heading(page, 'Check your new e-mail')).toBeVisible()
+  await field(page, 'Code').fill(server.inbox.newestCode('maya@example.org'))
+  await expect(text(page, 'E-mail changed')).toBeVisible()
 })
 
 test('deleting the account needs a connection, and leaves nothing on the phone', async ({

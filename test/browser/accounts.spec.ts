@@ -1,6 +1,7 @@
 import { addPost } from '../../apps/backend/test/support/calls'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
+import { enablePasskeys } from './support/passkeys'
 import {
   answerDialog,
   article,
@@ -17,17 +18,7 @@ import {
 
 test('a passkey is added, signs in once an answer, and is removed', async ({ server, openApp }) => {
   const page = await openApp({ as: await server.member('Maya'), at: '/profile' })
-  const devTools = await page.context().newCDPSession(page)
-  await devTools.send('WebAuthn.enable')
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  })
+  await enablePasskeys(page)
   const openPasskeys = async () => {
     await button(page, 'Settings').click()
     await button(page, 'Passkeys').click()
