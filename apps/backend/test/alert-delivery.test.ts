@@ -65,6 +65,7 @@ it('sends a repeated comment once, as Activity lists it, and adds no job', async
   const { id: replyToId, postId } = await addComment(maya, (await addPost(tom)).id)
   const line = await openLine(server.url, maya)
   const id = randomUUID()
+  await finishJobs(server)
 
   await db.transaction(async tx => {
     // Anything that added a job would wait for this lock for ever.

@@ -47,6 +47,12 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void keychain.delete(key),
   }
 })
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual<object>('expo-notifications'),
+  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: true }),
+}))
 jest.mock('expo-crypto', () => require('node:crypto'))
 // The tests build without a key, so they fail if anything mounts a map.
 jest.mock('react-native-maps', () => ({}))
