@@ -5,7 +5,10 @@ import { expect, test } from './support/fixtures'
 import { lookNearby, openListing } from './support/listings'
 import { answerDialog, article, button, field, heading, option, tab, text } from './support/screen'
 
-test('acceptance 5: with location denied, a chosen city loads its list', async ({ server, openApp }) => {
+test('acceptance 5: with location denied, a chosen city loads its list', async ({
+  server,
+  openApp,
+}) => {
   const lucia = await server.member()
   await addListing(lucia, { kind: 'adoption', name: 'Canela', lat: 36.72, lng: -4.42 })
   await addListing(lucia, { kind: 'adoption', name: 'Clover' })
@@ -21,7 +24,10 @@ test('acceptance 5: with location denied, a chosen city loads its list', async (
   await expect(page.getByRole('article')).toHaveCount(1)
 })
 
-test('filters narrow the list, offer the next radius and are remembered', async ({ server, openApp }) => {
+test('filters narrow the list, offer the next radius and are remembered', async ({
+  server,
+  openApp,
+}) => {
   const maya = await server.member()
   const siamese = { kind: 'adoption', breed: 'Siamese', ...northOf(bristol, 20) } as const
   await addListing(maya, { kind: 'adoption', name: 'Clover', sex: 'f' })
@@ -34,7 +40,10 @@ test('filters narrow the list, offer the next radius and are remembered', async 
   const request = page.waitForRequest('**/api/v1/listings?*')
   await lookNearby(page)
   const { searchParams } = new URL((await request).url())
-  const searchedFrom = { lat: Number(searchParams.get('lat')), lng: Number(searchParams.get('lng')) }
+  const searchedFrom = {
+    lat: Number(searchParams.get('lat')),
+    lng: Number(searchParams.get('lng')),
+  }
   expect(searchedFrom).toEqual(snapToGrid(bristol))
 
   await button(page, 'Breed').click()
@@ -55,7 +64,11 @@ test('filters narrow the list, offer the next radius and are remembered', async 
 })
 
 test('the map groups cats in one spot, and leads to each', async ({ server, openApp }) => {
-  await addListing(await server.member(), { name: 'Biscuit', contactMode: 'phone', phone: '07700 900123' })
+  await addListing(await server.member(), {
+    name: 'Biscuit',
+    contactMode: 'phone',
+    phone: '07700 900123',
+  })
   await addListing(await server.member(), { kind: 'stray' })
   const page = await openApp({ at: '/listings' })
   await lookNearby(page, 'Missing')
@@ -74,7 +87,10 @@ test('the map groups cats in one spot, and leads to each', async ({ server, open
   await expect(heading(page, 'Biscuit')).toBeVisible()
 })
 
-test('a listing is shared by link and to the feed, then its author blocked', async ({ server, openApp }) => {
+test('a listing is shared by link and to the feed, then its author blocked', async ({
+  server,
+  openApp,
+}) => {
   const { id } = await addListing(await server.member('Maya'), { name: 'Biscuit' })
   const page = await openApp({ as: await server.member('Tom'), at: '/listings' })
   await lookNearby(page, 'Missing')
@@ -105,7 +121,10 @@ test('a listing is shared by link and to the feed, then its author blocked', asy
   await expect(heading(page, 'No missing cats within 10 km')).toBeVisible()
 })
 
-test('an alert area is offered once, then changed and removed in Settings', async ({ server, openApp }) => {
+test('an alert area is offered once, then changed and removed in Settings', async ({
+  server,
+  openApp,
+}) => {
   const tom = await server.member()
   const page = await openApp({ as: tom, at: '/listings', location: bristol })
   const areaOnServer = async () => (await tom.api.getAlertArea()).area
@@ -126,7 +145,27 @@ test('an alert area is offered once, then changed and removed in Settings', asyn
   await expect.poll(areaOnServer).toBeNull()
 })
 
-test("a fling through 100 listings never shows one row with another's cat", async ({ server, openApp }) => {
+test('a card fetches its other photos only once they are swiped to', async ({
+  server,
+  openApp,
+}) => {
+  const maya = await server.member()
+  const photos = [await addPhoto(maya), await addPhoto(maya)]
+  await addListing(maya, { kind: 'adoption', photos })
+  const page = await openApp({ at: '/listings' })
+  await lookNearby(page)
+  const second = page.locator(`img[src="${photos[1].thumbUrl}"]`)
+  await button(page, 'Photo 1 of 2').hover()
+  await expect(second).toHaveCount(0)
+
+  await page.mouse.wheel(400, 0)
+  await expect(second).toBeInViewport({ ratio: 0.98 })
+})
+
+test("a fling through 100 listings never shows one row with another's cat", async ({
+  server,
+  openApp,
+}) => {
   const photoIds: Record<string, string> = {}
   await Promise.all(
     [0, 25, 50, 75].map(async first => {
@@ -139,18 +178,21 @@ test("a fling through 100 listings never shows one row with another's cat", asyn
     })
   )
   const page = await openApp({ at: '/listings' })
+  const { items } = await server.guest().listListings({ ...bristol, radiusKm: 10, limit: 100 })
   await lookNearby(page)
   await expect(page.getByRole('article').locator('img[src*="/media/"]').first()).toBeVisible()
   await page.route('**/media/**', () => undefined)
 
   const seen = new Set<string>()
   await page.mouse.move(200, 400)
-  while (seen.size < 90) {
+  while (!seen.has(items[99].name)) {
     await page.mouse.wheel(0, 900)
     const rows = await page.getByRole('article').evaluateAll(cards =>
       cards.map(card => ({
         name: /Cat \d+\./.exec(card.textContent)[0],
-        shown: [...card.querySelectorAll('img')].flatMap(img => /media\/([^/]+)/.exec(img.src)?.[1] ?? []),
+        shown: [...card.querySelectorAll('img')].flatMap(
+          img => /media\/([^/]+)/.exec(img.src)?.[1] ?? []
+        ),
       }))
     )
     expect(rows.length).toBeLessThanOrEqual(40)

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { addDays, listingSchema, today } from '@whiskerhood/shared'
 import { describe, expect, it } from 'vitest'
 import { addPhoto, addPost, idsOf, outcomeOf, readAllPages, statusOf } from './support/calls'
+import { addCat } from './support/cats'
 import { addListing, bristol, listingBody } from './support/listings'
 import { startTestServer } from './support/server'
 
@@ -73,6 +74,20 @@ describe('publishing', () => {
 
     await maya.api.deleteListing({ id: body.id })
     expect(await outcomeOf(maya.api.createListing(body))).toBe('410 already_deleted')
+  })
+
+  it("links the author's own cat alone, in private, and outlives it with its photo", async () => {
+    const [maya, priya] = [await server.member(), await server.member()]
+    const photo = await addPhoto(maya)
+    const cat = await addCat(maya, { photoId: photo.id })
+    const { id, catId } = await addListing(maya, { catId: cat.id, photos: [photo] })
+    expect(catId).toBe(cat.id)
+    expect((await guest.getListing({ id })).catId).toBeNull()
+    expect((await addListing(priya, { catId: cat.id })).catId).toBeNull()
+
+    await maya.api.deleteCat({ id: cat.id })
+    expect((await guest.getListing({ id })).photos).toEqual([photo])
+    expect(await statusOf(photo.url)).toBe(200)
   })
 
   it('stops a flood of mailed listings, counting neither repeats nor refusals', async () => {

@@ -22,15 +22,13 @@ export const MAX_LISTING_PHOTOS = 6
 export const MAX_AREA_LABEL_LENGTH = 80
 export const MAX_LISTING_SEARCH_LENGTH = 100
 
-export const areaLabelField = lineField({ min: 1, max: MAX_AREA_LABEL_LENGTH })
-
 const orUnknown = <Field extends z.ZodType>(field: Field) => field.nullable().default(null)
 
 /** What the form and the API have in common. They differ in how they hold photos, pin and age. */
 export const listingBasics = z
   .object({
     description: textField({ min: 1, max: MAX_LISTING_LENGTH }),
-    areaLabel: areaLabelField,
+    areaLabel: lineField({ min: 1, max: MAX_AREA_LABEL_LENGTH }),
     contactMode: z.enum(contactModes),
     phone: z
       .string()

@@ -8,8 +8,7 @@ import { getListing } from './listings'
 import { lockOwnListing } from './ownership'
 
 /** The members who want to know how a listing ends. */
-const followersOf = (id: string) =>
-  sql`
+const followersOf = (id: string) => sql`
   SELECT member_id FROM saved_listings WHERE listing_id = ${id}
   UNION SELECT author_id FROM sightings WHERE listing_id = ${id} AND deleted_at IS NULL`
 

@@ -11,7 +11,7 @@ import type {
 
 export const segments = ['adoption', 'missing'] as const
 
-export type Segment = (typeof segments)[number]
+type Segment = (typeof segments)[number]
 
 export const segmentOf = (kind: ListingKind): Segment => (kind === 'stray' ? 'missing' : kind)
 

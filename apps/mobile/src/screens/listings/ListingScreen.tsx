@@ -39,7 +39,7 @@ function Published({ listing }: { listing: Listing }) {
       actions={
         <>
           {isOpen && !listing.hidden && <IconButton {...poster} />}
-          <ShareButton listing={listing} />
+          {!listing.hidden && <ShareButton listing={listing} />}
           {isOwn ? (
             <AuthorMenuButton listing={listing} onDeleted={leave} />
           ) : (
