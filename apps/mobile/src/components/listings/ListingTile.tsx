@@ -78,7 +78,11 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Sho
     <Card role="article" className="mb-3">
       <PhotoCarousel key={id} photos={photos} onPress={open} />
       <View className="pointer-events-none absolute inset-x-3 top-3 flex-row">
-        <StatusTag listing={listing} />
+        {queued && !queued.refusal ? (
+          <QueuedStatus queued={queued} />
+        ) : (
+          <StatusTag listing={listing} />
+        )}
       </View>
       <View>
         <Pressable role="button" onPress={open} className="gap-1.5 p-3.5 active:opacity-70">
@@ -86,7 +90,7 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Sho
         </Pressable>
         <SaveButton listing={listing} className="absolute right-1 top-1.5" />
       </View>
-      {queued && (
+      {queued?.refusal && (
         <View className="px-3.5 pb-3.5">
           <QueuedStatus queued={queued} />
         </View>
