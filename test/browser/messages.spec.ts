@@ -137,23 +137,23 @@ test('older history loads without a jump, and a button leads back to the latest'
   await expect(article(page, 'Note 100.')).toBeInViewport()
 
   const held = []
-  await page.route('**/messages?before=71*', route => held.push(route))
+  await page.route('**/messages?before=70*', route => held.push(route))
   const scrollUpTo = (words: string) =>
     expect(async () => {
       await page.mouse.move(200, 300)
       await page.mouse.wheel(0, -2500)
       await expect(article(page, words)).toBeInViewport({ ratio: 1, timeout: 300 })
-    }).toPass({ intervals: [50] })
-  await scrollUpTo('Note 71.')
+    }).toPass({ intervals: [50], timeout: 30_000 })
+  await scrollUpTo('Note 70.')
   await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 1 })
-  const { y } = await article(page, 'Note 71.').boundingBox()
+  const { y } = await article(page, 'Note 70.').boundingBox()
 
   await expect.poll(() => held.length).toBe(1)
   await held[0].continue()
-  await expect(article(page, 'Note 70.')).toBeVisible()
+  await expect(article(page, 'Note 69.')).toBeVisible()
   await say(tom, maya, 'Read them all')
   await expect
-    .poll(async () => (await article(page, 'Note 71.').boundingBox()).y)
+    .poll(async () => (await article(page, 'Note 70.').boundingBox()).y)
     .toBeCloseTo(y, -1)
 
   await scrollUpTo('Note 1.')

@@ -12,7 +12,8 @@ import { createMemoryStore } from '@whiskerhood/mobile/test/support/memory-store
 import { ApiError } from '@whiskerhood/shared'
 import { onTestFinished, vi } from 'vitest'
 
-// The one module on this path that needs React Native. The tests say when a phone comes back.
+// These two need React Native. The tests themselves say when a phone comes back.
+vi.mock('expo-crypto', () => import('node:crypto'))
 vi.mock('@whiskerhood/mobile/src/lib/connection', () => ({
   onResume: vi.fn(),
   probeServer: vi.fn(),

@@ -9,7 +9,7 @@ import { openAlertToggles } from './alerts/toggles'
 import { openOwnCats } from './cats/own-cats'
 import { openSyncedRecords } from './cats/synced-records'
 import { openChat } from './chat/chat'
-import { messageNotification } from './chat/wording'
+import { messageNotification, withdrawOutdatedNotifications } from './chat/notifications'
 import { onResume } from './connection'
 import { openDrafts } from './drafts'
 import { createTransport } from './http'
@@ -111,6 +111,7 @@ export async function openAccount(
       if (session) cats.start()
       followAlerts(socket, notify)
       followSafety(socket, api)
+      withdrawOutdatedNotifications(chat.store, push)
       chat.resume()
       onResume(signal, chat.resume)
       socket.start()

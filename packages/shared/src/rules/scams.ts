@@ -1,6 +1,8 @@
+import { foldText } from './text'
+
 import type { Translated } from './languages'
 
-export type ScamSign = 'code' | 'money'
+type ScamSign = 'code' | 'money'
 
 export const scamCautions: Record<ScamSign, Translated> = {
   code: {
@@ -43,10 +45,8 @@ const AMOUNT = /[£$€] ?\d|\d ?[£$€]/
 
 /** Lower case, without accents, invisible characters or punctuation. */
 const plainWords = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .toLowerCase()
+  foldText(text)
+    .replace(/\p{Cf}/gu, '')
     .replace(/[^a-z\d£$€]+/g, ' ')
 
 /** Which of the two common lost-pet and adoption scams a text resembles, in English or Spanish. */

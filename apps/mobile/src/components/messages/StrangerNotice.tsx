@@ -19,7 +19,7 @@ export function StrangerNotice({ member, messageId }: Props) {
   const report = useReportMessage(member.id, messageId)
   return (
     <View className="border-b border-hairline bg-tint px-1 pb-1">
-      <Notice text={t('conversations.stranger', { name: member.displayName })}>
+      <Notice text={t('conversations.stranger')}>
         <Button isCompact variant="link" label={t('blocks.block')} onPress={block.run} />
         <Button isCompact variant="link" label={t('conversations.report')} onPress={report.open} />
       </Notice>

@@ -1,5 +1,5 @@
 import type { Conversation, MemberSummary } from '@whiskerhood/shared'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import type { Threads } from '../../lib/chat/chat-store'
@@ -30,18 +30,19 @@ function listConversations(threads: Threads, queued: QueuedMessage[]): ListedCon
       const thread = threads[id]
       const unsent = queued.filter(({ payload }) => payload.recipient.id === id)
       const last = showMessages(thread, unsent).at(-1)
-      const unreadCount = thread ? unreadCountOf(thread) : 0
       const muted = thread?.conversation.muted ?? false
-      return last ? { id, member, last, unreadCount, muted } : []
+      return last ? { id, member, last, unreadCount: unreadCountOf(thread), muted } : []
     })
     .sort((a, b) => Date.parse(b.last.sentAt) - Date.parse(a.last.sentAt))
 }
 
 export function useConversations(): PagedQuery<ListedConversation> {
-  const { list } = useAccount().chat
+  const { list, resume } = useAccount().chat
   const threads = useChat(state => state.threads)
   const { isLoaded, nextCursor, error } = useChat(state => state.list)
   const queued = useQueued('message')
+  useEffect(resume, [resume])
+
   const hasMore = nextCursor !== null
   return {
     items: useMemo(() => listConversations(threads, queued), [threads, queued]),

@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDevice } from '../../device/device'
 import { api } from '../../lib/api'
 import { toRows } from '../../lib/chat/shown-messages'
 import { hasOlder, isIncoming, lastUnbrokenSeq, type Thread } from '../../lib/chat/thread'
-import { messageNotificationId } from '../../lib/chat/wording'
 import { currentAccount, useAccount } from '../../store/session'
 import { useChat } from '../use-chat'
 import { useIsWatched } from '../use-is-watched'
@@ -26,7 +24,6 @@ function seqToMark(thread: Thread | undefined): number | undefined {
 /** While a person can see the conversation, it is fetched afresh and marked as read. */
 function useVisit(memberId: string, thread: Thread | undefined) {
   const { chat } = useAccount()
-  const { push } = useDevice()
   const isWatched = useIsWatched()
   const {
     mutate: reload,
@@ -39,9 +36,8 @@ function useVisit(memberId: string, thread: Thread | undefined) {
     if (!isWatched) return
     chat.store.startVisit(memberId)
     reload()
-    void push.cancel(messageNotificationId(memberId))
-    return () => chat.store.setState({ visit: undefined })
-  }, [chat, isWatched, memberId, push, reload])
+    return () => chat.store.endVisit(memberId)
+  }, [chat, isWatched, memberId, reload])
 
   const conversationId = thread?.conversation.id
   const seq = isWatched ? seqToMark(thread) : undefined

@@ -47,6 +47,10 @@ export function createChatStore(saved: Threads) {
     threadOf,
     startVisit,
 
+    endVisit(memberId: string): void {
+      if (store.getState().visit?.memberId === memberId) store.setState({ visit: undefined })
+    },
+
     change(memberId: string, change: (thread: Thread) => Thread): void {
       const thread = threadOf(memberId)
       if (thread) put(memberId, change(thread))

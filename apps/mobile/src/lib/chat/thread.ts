@@ -66,9 +66,9 @@ export const isIncoming = ({ conversation }: Thread, message: Message) =>
   message.senderId === conversation.member.id
 
 /** The server's count, brought up to date with what has arrived and been read since. */
-export function unreadCountOf(thread: Thread): number {
+export function unreadCountOf(thread: Thread | undefined): number {
+  if (!thread || thread.conversation.blockedBy) return 0
   const { conversation, messages, readSeq } = thread
-  if (conversation.blockedBy) return 0
   const countedSeq = lastSeqOf(conversation)
   const since = messages
     .filter(({ seq }) => seq > Math.max(countedSeq, readSeq))
