@@ -132,6 +132,7 @@ test('older history loads without a jump, and a button leads back to the latest'
   openApp,
 }) => {
   const [maya, tom] = await neighbours(server)
+  await maya.api.followMember({ id: tom.id })
   for (let number = 1; number <= 100; number++) await say(maya, tom, `Note ${number}.`)
   const page = await openApp({ as: maya, at: chatWith(tom) })
   await expect(article(page, 'Note 100.')).toBeInViewport()

@@ -1,6 +1,6 @@
 import { io, type Socket } from 'socket.io-client'
 
-/** A member's socket, as any client would open it. It stays closed once it is dropped. */
+/** A member's socket, opened like a phone's. It stays closed once it is dropped. */
 export const connectSocket = (url: string, token: string) =>
   new Promise<Socket>((resolve, reject) => {
     const socket = io(url, {

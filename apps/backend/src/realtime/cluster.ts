@@ -1,6 +1,5 @@
 import { EventEmitter, once } from 'node:events'
 import { createAdapter } from '@socket.io/postgres-adapter'
-import type pg from 'pg'
 import { createPool } from '../db/pool'
 import type { Parts } from '../parts'
 
@@ -9,20 +8,20 @@ const MAX_NOTIFY_BYTES = 7999
 
 /** Shares events with the other servers through PostgreSQL. Resolves once it hears theirs. */
 export async function joinCluster({ db, log, settings, sockets: { io } }: Parts) {
-  const listenerPool = createPool(settings, log, { max: 1 })
-  const listener = new EventEmitter()
+  // The adapter keeps this pool's one connection to listen on, and speaks through the services'.
+  const pool = createPool(settings, log, { max: 1 })
+  pool.query = db.pool.query.bind(db.pool)
 
-  async function connect(): Promise<pg.PoolClient> {
-    const client = await listenerPool.connect()
+  const listener = new EventEmitter()
+  pool.on('connect', client => {
     // After a cut the adapter asks for a new connection, and never gives the old one back.
     client.once('end', () => client.release(true))
     // Its only query here is LISTEN.
     client.once('drain', () => listener.emit('listening'))
-    return client
-  }
+  })
 
   io.adapter(
-    createAdapter({ connect, query: db.pool.query.bind(db.pool) } as pg.Pool, {
+    createAdapter(pool, {
       payloadThreshold: MAX_NOTIFY_BYTES,
       errorHandler: err => log.warn({ err }, 'socket event not shared'),
     })
@@ -34,5 +33,5 @@ export async function joinCluster({ db, log, settings, sockets: { io } }: Parts)
     for (const socket of io.sockets.sockets.values()) socket.conn.close()
   })
 
-  return { leave: () => listenerPool.end() }
+  return { leave: () => pool.end() }
 }

@@ -1,6 +1,5 @@
-import { foldText } from './text'
-
 import type { Translated } from './languages'
+import { foldText } from './text'
 
 type ScamSign = 'code' | 'money'
 

@@ -4,7 +4,7 @@ export const conversations = {
   unread_other: '{{count}} sin leer',
   emptyTitle: 'Aún no hay mensajes',
   emptyBody: 'Pregunta por un gato o saluda a alguien del barrio.',
-  start: 'Empezar una conversación',
+  start: 'Escribir a alguien',
   new: 'Nuevo mensaje',
   search: 'Buscar personas',
   whoTitle: '¿Para quién es?',
