@@ -1,4 +1,4 @@
-import { addListing } from '../../apps/backend/test/support/listings'
+import { addListing, bristol, northOf } from '../../apps/backend/test/support/listings'
 import { expect, test } from './support/fixtures'
 import { article, button, field } from './support/screen'
 
@@ -37,4 +37,16 @@ test('the place follows the phone, and its exact position reaches no URL', async
   await page.reload()
   await expect(button(page, 'Place: Bath')).toBeVisible()
   expect((await search).url()).not.toMatch(/51\.3751|2\.3617/)
+})
+
+test('a tap on a group of markers zooms in until they part', async ({ server, openApp }) => {
+  const author = await server.member()
+  await addListing(author, { kind: 'adoption', name: 'Clover' })
+  await addListing(author, { kind: 'adoption', name: 'Otis', ...northOf(bristol, 0.6) })
+  const page = await openApp({ at: '/listings' })
+  await button(page, 'Use my location').click()
+  await button(page, 'Show the map').click()
+  await button(page, '2 here').click()
+  await expect(button(page, /Clover/)).toBeInViewport()
+  await expect(button(page, /Otis/)).toBeInViewport()
 })

@@ -2,8 +2,8 @@
 CREATE TABLE sightings (
   id uuid PRIMARY KEY,
   listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
-  source text NOT NULL CHECK (source IN ('app', 'web')),
-  -- For the web, the member whose address was confirmed, if any. They are never named.
+  source text NOT NULL CHECK (source IN ('app', 'page')),
+  -- From the page, the member whose address was confirmed, if any. They are never named.
   author_id uuid REFERENCES members ON DELETE CASCADE,
   -- A keyed hash of the sender's address: enough to block it, and not to write to it.
   sender_key bytea NOT NULL,

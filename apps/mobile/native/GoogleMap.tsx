@@ -23,7 +23,11 @@ const toViewport = (region: Region): Viewport => ({
 export function GoogleMap(props: MapProps) {
   const { ref, startsAt, scheme, markers, circle, tint, onPress, onSettle } = props
   const map = useRef<MapView>(null)
-  useImperativeHandle(ref, () => ({ show: area => map.current?.animateToRegion(toRegion(area)) }))
+  useImperativeHandle(
+    ref,
+    () => ({ show: area => map.current?.animateToRegion(toRegion(area)) }),
+    []
+  )
 
   return (
     <MapView

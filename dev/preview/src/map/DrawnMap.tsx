@@ -21,9 +21,13 @@ function Marker({ marker, camera }: { marker: MapMarker; camera: Camera }) {
 /** Stands in for Google Maps with no network: real towns and distances, on invented streets. */
 export function DrawnMap({ ref, startsAt, markers, onSettle, ...ground }: MapProps) {
   const [camera, setCamera] = useState<Camera>()
-  useImperativeHandle(ref, () => ({
-    show: area => setCamera(current => current && cameraOver(area, current)),
-  }))
+  useImperativeHandle(
+    ref,
+    () => ({
+      show: area => setCamera(current => current && cameraOver(area, current)),
+    }),
+    []
+  )
 
   const settle = useEffectEvent(() => camera && onSettle?.(viewportOf(camera)))
   useEffect(() => {

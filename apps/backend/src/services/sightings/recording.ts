@@ -10,7 +10,7 @@ import { getOpenAppeal } from './appeals'
 import { isBlockedSender } from './columns'
 
 interface Sender {
-  source: 'app' | 'web'
+  source: 'app' | 'page'
   /** A confirmed e-mail address. */
   address: string
 }

@@ -59,7 +59,7 @@ export async function confirmVisitorReport(
   try {
     await parts.limits.spendOn('sightings', email, () =>
       redeemCode(parts, { purpose: 'sighting', email, client, code }, tx =>
-        recordSighting(tx, parts.settings, { source: 'web', address: email }, report)
+        recordSighting(tx, parts.settings, { source: 'page', address: email }, report)
       )
     )
   } catch (error) {

@@ -1,7 +1,7 @@
 import type { Area, Point } from '@whiskerhood/shared'
 import type { LucideIcon } from 'lucide-react-native'
 import Cat from 'lucide-react-native/icons/cat'
-import { useMemo, useRef, useState, type PropsWithChildren } from 'react'
+import { useMemo, useState, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import type { MapHandle, Viewport } from '../../device/map'
@@ -25,7 +25,7 @@ export function ClusterMap<Item extends Point & { id: string }>(props: Props<Ite
   const { area, items, labelOf, icon = Cat, selectedIds, onSelect, children } = props
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
-  const map = useRef<MapHandle>(null)
+  const [map, setMap] = useState<MapHandle | null>(null)
   const [viewport, setViewport] = useState<Viewport>()
   const clustersIn = useMemo(() => indexClusters(items), [items])
 
@@ -37,7 +37,7 @@ export function ClusterMap<Item extends Point & { id: string }>(props: Props<Ite
       label: count > 1 ? t('places.cluster', { count }) : labelOf(held[0]),
       shows: count > 1 ? count : icon,
       isSelected: held.some(item => selectedIds?.includes(item.id)),
-      onPress: () => (canSplit ? map.current?.show(areaAround(held)) : onSelect(held)),
+      onPress: () => (canSplit ? map?.show(areaAround(held)) : onSelect(held)),
     })
   }
 
@@ -45,7 +45,7 @@ export function ClusterMap<Item extends Point & { id: string }>(props: Props<Ite
     <View className="flex-1 bg-tint">
       <ThemedMap
         key={[area.lat, area.lng, area.radiusKm].join()}
-        ref={map}
+        ref={setMap}
         startsAt={area}
         markers={viewport && clustersIn(viewport, width).map(markerOf)}
         onPress={() => onSelect([])}
