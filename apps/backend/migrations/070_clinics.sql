@@ -11,12 +11,13 @@ CREATE TABLE clinics (
   hours text,
   review_count int NOT NULL DEFAULT 0,
   star_total int NOT NULL DEFAULT 0,
-  avg_rating float8 GENERATED ALWAYS AS (star_total::float8 / greatest(review_count, 1)) STORED,
+  -- The average, nudged so that of two equal ones, that with more reviews is higher.
+  standing float8 GENERATED ALWAYS AS (star_total / (review_count + 1e-6::float8)) STORED,
   -- Its name and place as a file gave them, so that importing again undoes no moderator's work.
   import_key text UNIQUE,
   deleted_at timestamptz(3)
 );
-CREATE INDEX clinics_spot ON clinics USING gist (spot);
+CREATE INDEX clinics_spot ON clinics USING gist (spot, standing);
 
 -- What tells one clinic from another: its name without the words that any clinic might have.
 CREATE FUNCTION distinctive_name(name text) RETURNS text LANGUAGE sql STABLE

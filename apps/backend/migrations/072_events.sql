@@ -16,8 +16,7 @@ CREATE TABLE events (
   CHECK (joined_count <= capacity)
 );
 CREATE INDEX events_starting ON events (starts_at, id);
-CREATE INDEX events_ending ON events (ends_at);
-CREATE INDEX events_spot ON events USING gist (spot);
+CREATE INDEX events_spot ON events USING gist (spot, ends_at);
 
 CREATE FUNCTION status_of(e events) RETURNS text LANGUAGE sql STABLE
 RETURN CASE

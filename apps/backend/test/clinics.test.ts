@@ -21,7 +21,8 @@ it('lists the clinics of an area to a guest, by distance or by rating, page by p
   const [near, middle, far] = await Promise.all(
     [1, 3, 9, 11].map(km => addClinic(ruth, northOf(madrid, km)))
   )
-  await maya.api.writeReview({ clinicId: middle.id, stars: 5 })
+  await maya.api.writeReview({ clinicId: near.id, stars: 5 })
+  for (const { api } of [maya, tom]) await api.writeReview({ clinicId: middle.id, stars: 5 })
   for (const [{ api }, stars] of [
     [maya, 5],
     [tom, 4],
@@ -37,7 +38,7 @@ it('lists the clinics of an area to a guest, by distance or by rating, page by p
       )
     )
   expect(await list('distance')).toEqual([near.id, middle.id, far.id])
-  expect(await list('rating')).toEqual([middle.id, far.id, near.id])
+  expect(await list('rating')).toEqual([middle.id, near.id, far.id])
 })
 
 it('keeps one review a member, and the average follows each change', async () => {

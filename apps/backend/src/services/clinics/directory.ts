@@ -1,9 +1,7 @@
-import { idField, type Clinic, type ClinicDetail, type Input, type Page } from '@whiskerhood/shared'
+import type { Clinic, ClinicDetail, Input } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
-import { z } from 'zod'
 import type { Database, Queries } from '../../db/database'
-import { listNearest, withinArea } from '../../db/nearby'
-import { paging, type Order } from '../../db/paging'
+import { listNearest } from '../../db/nearby'
 import { recordAction } from '../moderation/log'
 import { countVisibleTo, type ViewerId } from '../visibility'
 import { findOwnReview } from './reviews'
@@ -15,34 +13,25 @@ const reviews = {
 }
 
 const clinicColumns = (viewer: ViewerId) => sql`
-  c.id, c.name, c.address, c.lat, c.lng, c.phone, c.hours, c.avg_rating AS "avgRating",
+  c.id, c.name, c.address, c.lat, c.lng, c.phone, c.hours,
+  c.star_total::float8 / greatest(c.review_count, 1) AS "avgRating",
   ${countVisibleTo(viewer, reviews)} AS "reviewCount"`
 
-const bestRatedFirst: Order<Clinic> = {
-  columns: ['c.avg_rating', 'c.id'],
-  direction: 'DESC',
-  keySchema: z.tuple([z.number(), idField]),
-  keyOf: clinic => [clinic.avgRating, clinic.id],
-}
+/** The index sorts only by distance, so the best clinic is the one nearest to six stars. */
+const bestRated = sql`c.standing <-> 6`
 
-export async function listClinics(
-  db: Queries,
-  viewer: ViewerId,
-  input: Input<'listClinics'>
-): Promise<Page<Clinic>> {
-  const columns = clinicColumns(viewer)
-  const where = sql`c.deleted_at IS NULL`
-  if (input.sort === 'distance') {
-    return listNearest(db, { table: 'clinics', alias: 'c', columns, where }, input)
-  }
-  const page = paging<Clinic>(bestRatedFirst, input)
-  return page.toPage(
-    await db.all(sql`
-      SELECT ${columns} FROM clinics c
-      WHERE ${withinArea('c.spot', input)} AND ${where} AND ${page.after}
-      ORDER BY ${page.orderBy} LIMIT ${page.size}`)
+export const listClinics = (db: Queries, viewer: ViewerId, input: Input<'listClinics'>) =>
+  listNearest<Clinic>(
+    db,
+    {
+      table: 'clinics',
+      alias: 'c',
+      columns: clinicColumns(viewer),
+      where: sql`c.deleted_at IS NULL`,
+      distance: input.sort === 'rating' ? bestRated : undefined,
+    },
+    input
   )
-}
 
 export async function getClinic(db: Queries, viewer: ViewerId, id: string): Promise<ClinicDetail> {
   const clinic = await db.one<Clinic>(sql`

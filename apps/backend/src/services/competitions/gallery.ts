@@ -13,11 +13,11 @@ export const entryColumns = sql`
 
 /** A competition's entries with their `rank`, which is the same whoever looks. */
 export const rankedEntries = (competitionId: string | Sql) => sql`
-  SELECT e.*, -e.vote_count AS negated_votes, row_number() OVER (ORDER BY ${leaderboardOrder}) AS rank
+  SELECT e.*, row_number() OVER (ORDER BY ${leaderboardOrder}) AS rank
   FROM entries e WHERE e.competition_id = ${competitionId} AND e.deleted_at IS NULL`
 
 const leaderFirst: Order<RankedEntry> = {
-  columns: ['e.negated_votes', 'e.created_at', 'e.id'],
+  columns: ['-e.vote_count', 'e.created_at', 'e.id'],
   direction: 'ASC',
   keySchema: z.tuple([z.int32(), cursorInstant, idField]),
   keyOf: entry => [-entry.votes, entry.createdAt, entry.id],
@@ -49,9 +49,10 @@ export async function listLeaderboard(
   input: Input<'listLeaderboard'>
 ): Promise<Page<RankedEntry>> {
   const page = paging<RankedEntry>(leaderFirst, input)
+  // The page keeps its source's order. Sorting it again would have every entry ranked first.
   const entries = await db.all<RankedEntry>(sql`
-    SELECT ${entryColumns}, e.rank FROM (${rankedEntries(input.competitionId)}) e
-    WHERE ${page.after} AND ${memberVisibleTo(viewerId, 'e.owner_id')}
-    ORDER BY ${page.orderBy} LIMIT ${page.size}`)
+    SELECT ${entryColumns}, e.rank
+    FROM (${rankedEntries(input.competitionId)} ORDER BY ${page.orderBy}) e
+    WHERE ${page.after} AND ${memberVisibleTo(viewerId, 'e.owner_id')} LIMIT ${page.size}`)
   return toPage(db, input.competitionId, page, entries)
 }
