@@ -1,7 +1,6 @@
 import { instantAt, knownTimeZone, wallClockAt } from '@whiskerhood/shared'
-import { getCalendars } from 'expo-localization'
 
-export const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'UTC'
+export const phoneTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone
 
 /** Instants as a form holds them: each day under its instant's own name, and the time beside it. */
 export type Picked<Name extends string> = Record<Name | `${Name}Time`, string>

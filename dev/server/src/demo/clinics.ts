@@ -80,6 +80,9 @@ export async function addClinics({ stack, residents, backdate }: Town): Promise<
       await residents[by].api.writeReview({ clinicId, stars, text })
     }
   }
+  await stack.parts.db.pool.query(`
+    UPDATE reviews SET (created_at, updated_at) = (
+      SELECT at, at FROM CAST(now() - coalesce(length(text), 9) * interval '5 hours' AS timestamptz) at)`)
 
   for (const [index, { by, decision, ...clinic }] of requests.entries()) {
     const { id } = await residents[by].api.requestClinic({ id: randomUUID(), ...clinic })

@@ -28,6 +28,7 @@ export function wallClockAt(instant: string | number, timeZone: string): WallClo
     day: '2-digit',
     hour: '2-digit',
     minute: '2-digit',
+    hourCycle: 'h23',
   })
   const numbers = shown.split(/\D+/)
   return { day: numbers.slice(0, 3).reverse().join('-'), time: numbers.slice(3, 5).join(':') }

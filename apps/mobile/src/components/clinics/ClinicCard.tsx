@@ -24,7 +24,7 @@ export function ClinicCard({ clinic }: { clinic: Clinic }) {
       <View className="flex-1 gap-1">
         <Text variant="bodyStrong">{clinic.name}</Text>
         <Rating clinic={clinic} />
-        <IconLine isSmall icon={MapPin} parts={[distanceTo(clinic), clinic.address]} />
+        <IconLine isSmall icon={MapPin} parts={[clinic.address, distanceTo(clinic)]} />
       </View>
     </CardLink>
   )

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native'
 import type { Area, ClinicSort } from '@whiskerhood/shared'
 import Plus from 'lucide-react-native/icons/plus'
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useClinics } from '../../hooks/api/use-clinics'
 import { useAsMember } from '../../hooks/use-as-member'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../hooks/use-format'
 import { Text } from '../ui/Text'
-import { Stars } from './Stars'
+import { StarIcon } from './Stars'
 
 export function Rating({ clinic: { avgRating, reviewCount } }: { clinic: Clinic }) {
   const { t } = useTranslation()
@@ -11,10 +11,10 @@ export function Rating({ clinic: { avgRating, reviewCount } }: { clinic: Clinic 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       {reviewCount > 0 && (
-        <>
+        <View className="flex-row items-center gap-1">
+          <StarIcon isOn size={16} />
           <Text variant="smallStrong">{format.decimal(Math.round(avgRating * 10) / 10)}</Text>
-          <Stars count={Math.round(avgRating)} />
-        </>
+        </View>
       )}
       <Text variant="small" color="muted">
         {reviewCount > 0 ? t('reviews.count', { count: reviewCount }) : t('reviews.none')}

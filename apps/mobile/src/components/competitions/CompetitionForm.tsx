@@ -15,7 +15,7 @@ import { fromPicked, phoneTimeZone, toPicked } from '../../lib/schedule'
 import { ChangeReasonField } from '../moderation/ChangeReasonField'
 import { ChoiceField } from '../ui/ChoiceField'
 import { FormScreen } from '../ui/FormScreen'
-import { MomentField } from '../ui/MomentField'
+import { MomentFields } from '../ui/MomentFields'
 import { TextField } from '../ui/TextField'
 
 const moments = ['entryOpensAt', 'votingOpensAt', 'votingEndsAt'] as const
@@ -69,9 +69,7 @@ export function CompetitionForm({ competition }: { competition?: Competition }) 
         max={MAX_THEME_LENGTH}
         multiline
       />
-      {moments.map(name => (
-        <MomentField key={name} name={name} />
-      ))}
+      <MomentFields names={moments} />
       {(isNew || competition.status === 'draft') && (
         <ChoiceField
           control={control}

@@ -23,11 +23,7 @@ export function EnterButton({ competition }: { competition: CompetitionDetail })
           isTaken={cat => takenIds.includes(cat.id)}
           onPick={cat => {
             setIsPicking(false)
-            navigation.navigate('EnterCompetition', {
-              competitionId: id,
-              catId: cat.id,
-              catName: cat.name,
-            })
+            navigation.navigate('EnterCompetition', { competitionId: id, cat })
           }}
           onClose={() => setIsPicking(false)}
         />

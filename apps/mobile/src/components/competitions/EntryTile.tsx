@@ -54,15 +54,13 @@ export function EntryTile({ competition, entry }: Props) {
           className="absolute left-2 top-2"
         />
       )}
-      <View className="flex-row items-center py-2 pl-3">
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {entry.catName}
-          </Text>
-          <Text variant="small" color={isOwn ? 'link' : 'muted'} numberOfLines={1}>
-            {isOwn ? t('entries.yours') : entry.owner.displayName}
-          </Text>
-        </View>
+      <Text variant="bodyStrong" numberOfLines={1} className="px-3 pt-2">
+        {entry.catName}
+      </Text>
+      <View className="-mt-2.5 flex-row items-center pl-3">
+        <Text variant="small" color={isOwn ? 'link' : 'muted'} numberOfLines={1} className="flex-1">
+          {isOwn ? t('entries.yours') : entry.owner.displayName}
+        </Text>
         <EntryMenuButton key={entry.id} entry={entry} />
       </View>
       {competition.status === 'voting' && <VoteButton competition={competition} entry={entry} />}

@@ -18,7 +18,7 @@ import { fromPicked, phoneTimeZone, toPicked } from '../../lib/schedule'
 import { ChangeReasonField } from '../moderation/ChangeReasonField'
 import { PinField } from '../places/PinField'
 import { FormScreen } from '../ui/FormScreen'
-import { MomentField } from '../ui/MomentField'
+import { MomentFields } from '../ui/MomentFields'
 import { TextField } from '../ui/TextField'
 
 const moments = ['startsAt', 'endsAt'] as const
@@ -90,9 +90,7 @@ export function EventForm({ event }: { event?: VolunteerEvent }) {
         max={MAX_EVENT_PLACE_LENGTH}
       />
       <PinField control={control} name="pin" label={t('editors.pin')} />
-      {moments.map(name => (
-        <MomentField key={name} name={name} />
-      ))}
+      <MomentFields names={moments} />
       <TextField
         control={control}
         name="timeZone"

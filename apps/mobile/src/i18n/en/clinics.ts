@@ -2,8 +2,6 @@ export const clinics = {
   title: 'Clinics',
   one: 'Clinic',
   whyPlace: 'Choose a place to see the vet clinics around it.',
-  showList: 'Show list',
-  showMap: 'Show map',
   sort: 'Sort by',
   sorts: { distance: 'Nearest', rating: 'Best rated' },
   nearestShown: 'Showing the nearest {{shown}}',

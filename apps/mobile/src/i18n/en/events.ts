@@ -4,7 +4,7 @@ export const events = {
   whyPlace: 'Choose a place to see where you can help nearby.',
   scopes: { nearby: 'Nearby', upcoming: 'Joined', past: 'Past' },
   statuses: { started: 'Under way', past: 'Ended', cancelled: 'Cancelled' },
-  timeIn: '{{time}} ({{city}} time)',
+  localTime: '{{time}} (local time)',
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',
   noSpots: 'No spots left',

@@ -3,8 +3,6 @@ export const listings = {
   one: 'Listing',
   segments: { adoption: 'Adoption', missing: 'Missing' },
   whyPlace: 'We use a place to show the cats near you, and how far away each one is.',
-  showMap: 'Show the map',
-  showList: 'Show the list',
   add: 'Add a listing',
   new: 'Publish a listing',
   none: {

@@ -20,6 +20,8 @@ export const places = {
   underOneKm: 'under 1 km',
   within: 'Within {{value}} km',
   changeRadius: 'Distance: {{value}} km',
+  showMap: 'Show the map',
+  showList: 'Show the list',
   cluster: '{{count}} here',
   search: 'Search for a city',
   searchTitle: 'Which town or city?',

@@ -2,8 +2,6 @@ export const clinics = {
   title: 'Clínicas',
   one: 'Clínica',
   whyPlace: 'Elige un lugar para ver las clínicas veterinarias de la zona.',
-  showList: 'Ver lista',
-  showMap: 'Ver mapa',
   sort: 'Ordenar por',
   sorts: { distance: 'Más cercanas', rating: 'Mejor valoradas' },
   nearestShown: 'Se muestran las {{shown}} más cercanas',

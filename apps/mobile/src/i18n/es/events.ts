@@ -4,7 +4,7 @@ export const events = {
   whyPlace: 'Elige un lugar para ver dónde puedes ayudar cerca.',
   scopes: { nearby: 'Cerca', upcoming: 'Mis planes', past: 'Pasados' },
   statuses: { started: 'En curso', past: 'Terminado', cancelled: 'Cancelado' },
-  timeIn: '{{time}} (hora de {{city}})',
+  localTime: '{{time}} (hora local)',
   spotsLeft_one: 'Queda {{count}} plaza',
   spotsLeft_other: 'Quedan {{count}} plazas',
   noSpots: 'Sin plazas',

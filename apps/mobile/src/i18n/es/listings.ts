@@ -3,8 +3,6 @@ export const listings = {
   one: 'Anuncio',
   segments: { adoption: 'Adopción', missing: 'Perdidos' },
   whyPlace: 'Usamos un lugar para mostrarte los gatos cercanos y a qué distancia está cada uno.',
-  showMap: 'Ver el mapa',
-  showList: 'Ver la lista',
   add: 'Añadir un anuncio',
   new: 'Publicar un anuncio',
   none: {

@@ -20,6 +20,8 @@ export const places = {
   underOneKm: 'menos de 1 km',
   within: 'Hasta {{value}} km',
   changeRadius: 'Distancia: {{value}} km',
+  showMap: 'Ver el mapa',
+  showList: 'Ver la lista',
   cluster: '{{count}} aquí',
   search: 'Buscar una ciudad',
   searchTitle: '¿Qué pueblo o ciudad?',

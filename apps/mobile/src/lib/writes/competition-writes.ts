@@ -1,7 +1,7 @@
-import { hasErrorCode } from '@whiskerhood/shared'
+import { hasErrorCode, type CompetitionDetail } from '@whiskerhood/shared'
 import { defineWrite } from '../outbox/write'
 import type { AnyPhoto } from '../photos/local-photos'
-import { addToLists } from '../queries/cache'
+import { addToLists, changeCached } from '../queries/cache'
 import { keys } from '../queries/keys'
 import { invalidate } from '../queries/query-client'
 import { catLane } from './cat-writes'
@@ -42,6 +42,10 @@ export const createCompetitionWrites = ({ api, photos }: WriteContext) => ({
           void invalidate(keys.competitions.all)
         throw error
       }
+      changeCached<CompetitionDetail>(keys.competitions.detail(competitionId), competition => ({
+        ...competition,
+        votedEntryId: isOn ? entryId : null,
+      }))
       // It shows as waiting until the new totals are in.
       await invalidate(keys.competitions.all)
     },

@@ -1,23 +1,18 @@
 import { clinicSorts, snapToGrid, type ClinicSort, type RadiusKm } from '@whiskerhood/shared'
-import List from 'lucide-react-native/icons/list'
-import MapIcon from 'lucide-react-native/icons/map'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ClinicList } from '../../components/clinics/ClinicList'
 import { ClinicMap } from '../../components/clinics/ClinicMap'
+import { MapToggle } from '../../components/places/MapToggle'
 import { PlaceChip } from '../../components/places/PlaceChip'
 import { PlaceGate } from '../../components/places/PlaceGate'
 import { RadiusChip } from '../../components/places/RadiusChip'
-import { IconButton } from '../../components/ui/IconButton'
 import { Segmented } from '../../components/ui/Segmented'
 import { TabScreen } from '../../components/ui/TabScreen'
-import { useHasMap, usePlace } from '../../hooks/use-place'
 
 export function ClinicsScreen() {
   const { t } = useTranslation()
-  const hasMap = useHasMap()
-  const hasPlace = usePlace() !== null
   const [showsMap, setShowsMap] = useState(false)
   const [sort, setSort] = useState<ClinicSort>('distance')
   const [radiusKm, setRadiusKm] = useState<RadiusKm>(25)
@@ -25,23 +20,14 @@ export function ClinicsScreen() {
   return (
     <TabScreen
       title={t('clinics.title')}
-      actions={
-        hasMap &&
-        hasPlace && (
-          <IconButton
-            icon={showsMap ? List : MapIcon}
-            label={t(showsMap ? 'clinics.showList' : 'clinics.showMap')}
-            onPress={() => setShowsMap(!showsMap)}
-          />
-        )
-      }
+      actions={<MapToggle showsMap={showsMap} onChange={setShowsMap} />}
     >
       <PlaceGate why={t('clinics.whyPlace')}>
         {place => {
           const area = { ...snapToGrid(place), radiusKm }
           return (
             <>
-              <View className="gap-1 px-4 pt-3">
+              <View className={showsMap ? 'px-4 py-1' : 'gap-1 px-4 pt-3'}>
                 {!showsMap && (
                   <Segmented
                     label={t('clinics.sort')}

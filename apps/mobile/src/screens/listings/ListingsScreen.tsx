@@ -1,5 +1,3 @@
-import List from 'lucide-react-native/icons/list'
-import MapIcon from 'lucide-react-native/icons/map'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -7,20 +5,19 @@ import { FilterBar } from '../../components/listings/find/FilterBar'
 import { NearbyList } from '../../components/listings/find/NearbyList'
 import { NearbyMap } from '../../components/listings/find/NearbyMap'
 import { useNewListingMenu } from '../../components/listings/use-new-listing-menu'
+import { MapToggle } from '../../components/places/MapToggle'
 import { PlaceGate } from '../../components/places/PlaceGate'
 import { FloatingButton } from '../../components/ui/FloatingButton'
-import { IconButton } from '../../components/ui/IconButton'
 import { Segmented } from '../../components/ui/Segmented'
 import { TabScreen } from '../../components/ui/TabScreen'
 import { changeBrowsing, useBrowsing } from '../../hooks/use-browsing'
-import { useHasMap, usePlace } from '../../hooks/use-place'
+import { useHasMap } from '../../hooks/use-place'
 import { segments } from '../../lib/listings/browsing'
 
 export function ListingsScreen() {
   const { t } = useTranslation()
   const { segment, showsMap } = useBrowsing()
   const hasMap = useHasMap()
-  const hasPlace = usePlace() !== null
   const chooseKind = useNewListingMenu()
   const isMap = hasMap && showsMap
 
@@ -28,14 +25,7 @@ export function ListingsScreen() {
     <TabScreen
       title={t('listings.title')}
       actions={
-        hasMap &&
-        hasPlace && (
-          <IconButton
-            icon={showsMap ? List : MapIcon}
-            label={t(showsMap ? 'listings.showList' : 'listings.showMap')}
-            onPress={() => changeBrowsing({ showsMap: !showsMap })}
-          />
-        )
+        <MapToggle showsMap={showsMap} onChange={isOn => changeBrowsing({ showsMap: isOn })} />
       }
     >
       <View className="px-4 pb-1 pt-3">
