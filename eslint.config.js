@@ -50,7 +50,7 @@ const zones = [
 ]
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.venv', '.data', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '**/.venv', '.data', 'dev/preview/public', 'test-results']),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   {

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store'
 import { cssInterop } from 'nativewind'
 import { Appearance, BackHandler, Platform, Share } from 'react-native'
 import type { Device } from '../src/device/device'
+import { loadBreedModel } from './breed-model'
 import { DatePicker } from './DatePicker'
 import { GoogleMap } from './GoogleMap'
 import { locator } from './locator'
@@ -23,6 +24,7 @@ export const phone: Device = {
     set: SecureStore.setItemAsync,
     remove: SecureStore.deleteItemAsync,
   },
+  loadBreedModel,
   locator,
   photoFiles,
   push,

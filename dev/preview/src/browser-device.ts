@@ -2,6 +2,7 @@ import type { Device } from '@whiskerhood/mobile/src/device/device'
 import type { PushChannel } from '@whiskerhood/mobile/src/device/push-channel'
 import { TextInput } from 'react-native'
 import { serverUrl } from './addresses'
+import { installBreedModel } from './breed-model'
 import { DatePicker } from './DatePicker'
 import { locator } from './locator'
 import { DrawnMap } from './map/DrawnMap'
@@ -22,6 +23,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     set: (key, value) => Promise.resolve(localStorage.setItem(`keychain/${key}`, value)),
     remove: key => Promise.resolve(localStorage.removeItem(`keychain/${key}`)),
   },
+  loadBreedModel: installBreedModel(),
   locator,
   photoFiles: await openPhotoFiles(),
   push: globalThis.whiskerhoodPush ?? createInAppPush(),

@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { ThemeChoice } from '../theme/tokens'
+import type { BreedModel } from './breed-model'
 import type { DatePickerProps } from './date-picker'
 import type { Locator } from './locator'
 import type { MapProps } from './map'
@@ -16,6 +17,7 @@ export interface Device {
     set(key: string, value: string): Promise<void>
     remove(key: string): Promise<void>
   }
+  loadBreedModel: () => Promise<BreedModel>
   locator: Locator
   photoFiles: PhotoFiles
   push: PushChannel

@@ -56,6 +56,8 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-crypto', () => require('node:crypto'))
 // The tests build without a key, so they fail if anything mounts a map.
 jest.mock('react-native-maps', () => ({}))
+jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }))
+jest.mock('../../../assets/breeds.tflite', () => 1)
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }))
 
 // No server runs under Jest, so the socket stays unconnected.
