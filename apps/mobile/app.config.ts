@@ -60,6 +60,15 @@ export default withRoomForRecords({
   extra: { platformsWithMap: (['ios', 'android'] as const).filter(platform => mapKeys[platform]) },
   plugins: [
     [
+      'expo-camera',
+      {
+        cameraPermission: en.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
       'expo-image-picker',
       {
         cameraPermission: en.ios.NSCameraUsageDescription,

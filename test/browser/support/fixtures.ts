@@ -48,29 +48,31 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
     const pages: Page[] = []
     const faults: string[] = []
 
-    await provide(async ({ as, at = '/', location, notifications = 'granted', ...options } = {}) => {
-      const context = await browser.newContext({
-        baseURL: origin,
-        storageState: {
-          cookies: [],
-          origins: [{ origin, localStorage: as ? storedSession(as) : [] }],
-        },
-        ...options,
-      })
-      await context.addInitScript(url => (globalThis.whiskerhoodServerUrl = url), server.url)
-      await context.addInitScript(installPushRecorder, notifications)
-      await context.addInitScript(given => (globalThis.whiskerhoodLocation = given), location)
-      const page = await context.newPage()
-      pages.push(page)
-      page.on('pageerror', error => faults.push(error.stack ?? error.message))
-      page.on('console', message => {
-        if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
-          faults.push(message.text())
-      })
-      await relaySockets(page)
-      await page.goto(at)
-      return page
-    })
+    await provide(
+      async ({ as, at = '/', location, notifications = 'granted', ...options } = {}) => {
+        const context = await browser.newContext({
+          baseURL: origin,
+          storageState: {
+            cookies: [],
+            origins: [{ origin, localStorage: as ? storedSession(as) : [] }],
+          },
+          ...options,
+        })
+        await context.addInitScript(url => (globalThis.whiskerhoodServerUrl = url), server.url)
+        await context.addInitScript(installPushRecorder, notifications)
+        await context.addInitScript(given => (globalThis.whiskerhoodLocation = given), location)
+        const page = await context.newPage()
+        pages.push(page)
+        page.on('pageerror', error => faults.push(error.stack ?? error.message))
+        page.on('console', message => {
+          if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+            faults.push(message.text())
+        })
+        await relaySockets(page)
+        await page.goto(at)
+        return page
+      }
+    )
 
     await Promise.all(pages.map(page => page.context().close()))
     expect(faults).toEqual([])

@@ -6,6 +6,7 @@ import { PasskeysScreen } from '../screens/accounts/PasskeysScreen'
 import { SignInScreen } from '../screens/accounts/SignInScreen'
 import { ActivityScreen } from '../screens/alerts/ActivityScreen'
 import { BadgesScreen } from '../screens/badges/BadgesScreen'
+import { BreedDetectorScreen } from '../screens/breeds/BreedDetectorScreen'
 import { CatEditorScreen } from '../screens/cats/CatEditorScreen'
 import { CatHealthScreen } from '../screens/cats/CatHealthScreen'
 import { DailyLogScreen } from '../screens/cats/DailyLogScreen'
@@ -100,6 +101,7 @@ export const rootStack = createNativeStackNavigator({
         AlertArea: { screen: AlertAreaScreen, linking: 'settings/alert-area', options: rising },
         Badges: { screen: BadgesScreen, linking: 'badges' },
         Blocked: { screen: BlockedScreen, linking: 'settings/blocked' },
+        BreedDetector: { screen: BreedDetectorScreen, linking: 'breed-detector' },
         CatEditor: { screen: CatEditorScreen, linking: 'cats/edit/:id?', options: rising },
         CatHealth: { screen: CatHealthScreen, linking: 'cats/:id' },
         ChangeEmail: { screen: ChangeEmailScreen, linking: 'settings/email', options: rising },

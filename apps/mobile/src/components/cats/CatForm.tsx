@@ -17,6 +17,7 @@ import { useLanguage } from '../../hooks/use-language'
 import { ageSources, catFormSchema, fromCatForm, toCatForm } from '../../lib/cats/cat-form'
 import type { OwnCat } from '../../lib/cats/records'
 import { currentAccount } from '../../store/session'
+import { DetectorLink } from '../breeds/DetectorLink'
 import { PhotoMenuButton } from '../photos/PhotoMenuButton'
 import { Card } from '../ui/Card'
 import { ChoiceField } from '../ui/ChoiceField'
@@ -90,7 +91,12 @@ export function CatForm(props: Props) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <BreedField control={control} name="breed" label={t('cats.breed')} />
+      <View>
+        <BreedField control={control} name="breed" label={t('cats.breed')} />
+        <View className="-mb-2 -ml-2 items-start">
+          <DetectorLink returnTo="CatEditor" />
+        </View>
+      </View>
       <ChoiceField
         control={control}
         name="sex"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useBoostersDue, useCats, useRecordList } from '../../hooks/use-cats'
 import { useAccount } from '../../store/session'
+import { DetectorLink } from '../breeds/DetectorLink'
 import { BoosterNotice } from '../health/BoosterNotice'
 import { EmptyState } from '../ui/EmptyState'
 import { FloatingButton } from '../ui/FloatingButton'
@@ -28,7 +29,9 @@ export function CatGrid() {
   if (list.isLoaded && cats.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow">
-        <EmptyState title={t('cats.emptyTitle')} body={t('cats.emptyBody')} action={adding} />
+        <EmptyState title={t('cats.emptyTitle')} body={t('cats.emptyBody')} action={adding}>
+          <DetectorLink />
+        </EmptyState>
       </ScrollView>
     )
   }
@@ -53,6 +56,7 @@ export function CatGrid() {
         numColumns={2}
         hasFloatingButton
         header={notices}
+        footer={<DetectorLink />}
         bones={<CatCardBones />}
         empty={null}
         renderItem={(cat, index) => (

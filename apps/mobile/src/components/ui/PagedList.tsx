@@ -21,13 +21,16 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> 
   bones?: ReactNode
   empty: ReactNode
   header?: ReactElement
+  /** Follows the last row, once all have loaded. */
+  footer?: ReactNode
   /** Leaves room at the end for a floating button. */
   hasFloatingButton?: boolean
   listRef?: ListRef<Item>
 }
 
 /** What follows the rows: more on the way, why they did not come, or that there are none. */
-function Ending<Item>({ list, bones, empty }: Pick<Props<Item>, 'list' | 'bones' | 'empty'>) {
+function Ending<Item>(props: Pick<Props<Item>, 'list' | 'bones' | 'empty' | 'footer'>) {
+  const { list, bones, empty, footer } = props
   const { t } = useTranslation()
   const isEmpty = list.items.length === 0
 
@@ -42,7 +45,7 @@ function Ending<Item>({ list, bones, empty }: Pick<Props<Item>, 'list' | 'bones'
       </View>
     )
   }
-  if (list.isLoaded && !list.hasMore) return isEmpty && empty
+  if (list.isLoaded && !list.hasMore) return isEmpty ? empty : footer
   return (
     <Skeleton>
       {bones}
@@ -54,7 +57,8 @@ function Ending<Item>({ list, bones, empty }: Pick<Props<Item>, 'list' | 'bones'
 
 /** Gives every list its skeleton, empty, error, refresh and load-more states. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>) {
-  const { list, renderItem, bones, empty, header, hasFloatingButton, listRef, ...rest } = props
+  const { list, renderItem, bones, empty, header, footer, hasFloatingButton, listRef, ...rest } =
+    props
   const colors = useColors()
   const [isRefreshing, setIsRefreshing] = useState(false)
   const ownRef = useRef<FlashListRef<Item>>(null)
@@ -76,7 +80,9 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={header}
-      ListFooterComponent={<Ending list={list} bones={bones ?? <PersonBones />} empty={empty} />}
+      ListFooterComponent={
+        <Ending list={list} bones={bones ?? <PersonBones />} empty={empty} footer={footer} />
+      }
       onEndReached={list.hasMore ? list.loadMore : undefined}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 export * from './accounts'
 export * from './alerts'
 export * from './badges'
+export * from './breeds'
 export * from './cats'
 export * from './clinics'
 export * from './common'
