@@ -1,9 +1,10 @@
 import { once } from 'node:events'
-import { createServer, type Server } from 'node:http'
+import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { API_PREFIX } from '@whiskerhood/shared'
 import express, { type Express } from 'express'
 import helmet from 'helmet'
+import { createHttpServer } from './http-server'
 import { startJobs } from './jobs/runner'
 import { handleErrors, refuseUnknownPath } from './middleware/error-handler'
 import { logRequests } from './middleware/request-log'
@@ -53,7 +54,7 @@ async function drain(server: Server): Promise<void> {
 
 /** Serves HTTP and sockets, and runs jobs. An entry point can hand in an `app` of its own. */
 export async function startServer(parts: Parts, app = express()): Promise<RunningServer> {
-  const server = createServer(mountRoutes(app, parts))
+  const server = createHttpServer(mountRoutes(app, parts))
   const gateway = await startGateway(parts, server)
   await once(server.listen(parts.settings.port, parts.settings.host), 'listening')
   const jobs = await startJobs(parts)

@@ -21,9 +21,15 @@ export function createPool(settings: Settings, log: Logger, config: pg.PoolConfi
 
 const { builtins } = pg.types
 
+/** From `2027-01-08 20:09:19.5+00`. A page holds dozens, and a `Date` takes ten times as long. */
+function toIsoInstant(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3)
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`
+}
+
 /** Rows arrive in the form that the contract sends: ISO instants, days as text, plain numbers. */
 const types = new pg.TypeOverrides()
-types.setTypeParser(builtins.TIMESTAMPTZ, text => new Date(text).toISOString())
+types.setTypeParser(builtins.TIMESTAMPTZ, toIsoInstant)
 types.setTypeParser(builtins.DATE, text => text)
 types.setTypeParser(builtins.INT8, Number)
 types.setTypeParser(builtins.NUMERIC, Number)
