@@ -10,7 +10,7 @@ const START_TIMEOUT_MS = 60_000
 
 /** Node's arguments, from the repository's root, for each way to run the server. */
 export const serverEntries = {
-  built: ['apps/backend/dist/index.js'],
+  built: ['--enable-source-maps', 'apps/backend/dist/index.js'],
   source: ['--import', 'tsx', 'apps/backend/src/index.ts'],
 }
 
@@ -28,7 +28,9 @@ export async function spawnServer(
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
+      // As in `npm start`.
       MALLOC_ARENA_MAX: '2',
+      NODE_OPTIONS: '--max-old-space-size=1024',
       ...localEnvironment(port, inbox),
       ...environment,
     },
