@@ -74,6 +74,7 @@ CREATE TABLE blocks (
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)
 );
+CREATE INDEX blocks_blocker ON blocks (blocker_id, created_at, blocked_id);
 CREATE INDEX blocks_blocked ON blocks (blocked_id, blocker_id);
 
 -- The members whom a viewer does not see: blocked either way, or deleted and awaiting the purge.

@@ -20,14 +20,18 @@ CREATE TABLE photo_uses (
   subject_id uuid NOT NULL,
   subject_table text NOT NULL,
   photo_id uuid NOT NULL REFERENCES photos,
+  -- Copied from the photo, where they never change, so that a list reads this table alone.
+  width int NOT NULL,
+  height int NOT NULL,
+  blurhash text NOT NULL,
   position int NOT NULL,
   alt text,
   -- Who may see it here, besides its owner: everyone when null.
   readers uuid[],
   hidden boolean NOT NULL DEFAULT false,
-  PRIMARY KEY (subject_id, subject_table, photo_id)
+  PRIMARY KEY (photo_id, subject_id, subject_table)
 );
-CREATE INDEX photo_uses_photo ON photo_uses (photo_id);
+CREATE INDEX photo_uses_subject ON photo_uses (subject_id, subject_table, position);
 
 -- For every table that has photos: they hide when their row does, and leave when it is deleted.
 -- The row is read as JSON so that a table may lack `hidden` or `deleted_at`.

@@ -57,8 +57,9 @@ CREATE TABLE saved_listings (
   listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
   member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
-  PRIMARY KEY (listing_id, member_id)
+  PRIMARY KEY (member_id, listing_id)
 );
+CREATE INDEX saved_listings_listing ON saved_listings (listing_id);
 CREATE INDEX saved_listings_member ON saved_listings (member_id, created_at, listing_id);
 
 ALTER TABLE posts ADD COLUMN listing_id uuid REFERENCES listings ON DELETE SET NULL;

@@ -38,10 +38,12 @@ interface Counter {
 export function countVisibleTo(viewer: ViewerId, counter: Counter): Sql {
   const [total, rows, member] = [counter.total, counter.rows, counter.member].map(raw)
   const unseen = unseenBy(viewer)
-  // Walks whichever is shorter: the counted rows, or the unseen members.
+  // Walks whichever is shorter: the counted rows, or the unseen members. OFFSET 0 holds the planner
+  // to the second walk, where it would expect few rows and read them all.
   return sql`${total} - CASE
     WHEN ${total} = 0 THEN 0
     WHEN ${total} < cardinality(${unseen})
       THEN (SELECT count(*) FILTER (WHERE ${member} IN (SELECT unnest(${unseen}))) ${rows})
-    ELSE (SELECT count(*) ${rows} AND ${member} = ANY (${unseen})) END`
+    ELSE (SELECT count(*) FROM unnest(${unseen}) unseen,
+      LATERAL (SELECT ${rows} AND ${member} = unseen OFFSET 0) theirs) END`
 }

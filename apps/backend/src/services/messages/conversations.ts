@@ -36,15 +36,17 @@ export async function listConversations(
   { scope, listingId, ...input }: Input<'listConversations'>
 ): Promise<Page<Conversation>> {
   const page = paging<Listed>(newestFirst('c.last_message_at', 'c.id', 'lastMessageAt'), input)
+  // Sorted before the join, so that the join stops once the page is full.
   const conversations = await db.all<Listed>(sql`
     SELECT ${conversationColumns(viewerId)}
     FROM (
-      SELECT *, starter_id AS member_id, invitee_id AS other_id FROM conversations
-      UNION ALL SELECT *, invitee_id, starter_id FROM conversations
+      SELECT * FROM (
+        SELECT *, starter_id AS member_id, invitee_id AS other_id FROM conversations
+        UNION ALL SELECT *, invitee_id, starter_id FROM conversations
+      ) c WHERE c.member_id = ${viewerId} AND ${page.after} ORDER BY ${page.orderBy}
     ) c
     JOIN conversation_members mine ON mine.conversation_id = c.id AND mine.member_id = c.member_id
-    WHERE c.member_id = ${viewerId} AND c.last_seq > mine.cleared_seq
-      AND ${memberExists('c.other_id')} AND ${page.after}
+    WHERE c.last_seq > mine.cleared_seq AND ${memberExists('c.other_id')}
       ${scope === 'unread' ? sql`AND EXISTS (SELECT FROM messages m WHERE ${isUnread})` : empty}
       ${listingId ? sql`AND c.id IN (${conversationsAbout(listingId)})` : empty}
     ORDER BY ${page.orderBy} LIMIT ${page.size}`)

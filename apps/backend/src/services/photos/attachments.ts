@@ -31,13 +31,14 @@ export async function setPhotos(
       DELETE FROM photo_uses
       WHERE subject_id = ${id} AND subject_table = ${table} AND photo_id <> ALL (${ids})
     )
-    INSERT INTO photo_uses (subject_id, subject_table, photo_id, alt, position, readers, hidden)
-    SELECT subject.id, ${table}, given.id, given.alt, given.position, ${readers},
-      to_jsonb(subject) @> '{"hidden": true}'
-    FROM ${raw(table)} subject,
+    INSERT INTO photo_uses
+      (subject_id, subject_table, photo_id, width, height, blurhash, alt, position, readers, hidden)
+    SELECT subject.id, ${table}, photo.id, photo.width, photo.height, photo.blurhash,
+      given.alt, given.position, ${readers}, to_jsonb(subject) @> '{"hidden": true}'
+    FROM ${raw(table)} subject, photos photo,
       unnest(${ids}::uuid[], ${photos.map(photo => photo.alt)}::text[])
         WITH ORDINALITY AS given (id, alt, position)
-    WHERE subject.id = ${id}
+    WHERE subject.id = ${id} AND photo.id = given.id
     ON CONFLICT (subject_id, subject_table, photo_id)
     DO UPDATE SET alt = excluded.alt, position = excluded.position`)
 }

@@ -16,9 +16,9 @@ export async function savePhoto(
   const { files, width, height, blurhash } = await encodePhoto(uploadPath)
   // The row comes first: whatever stops the writing, a row is there to clear the files by.
   const photo = await db.one<Photo>(sql`
-    INSERT INTO photos AS photo (id, owner_id, visibility, width, height, blurhash)
+    INSERT INTO photos (id, owner_id, visibility, width, height, blurhash)
     VALUES (${randomUUID()}, ${ownerId}, ${visibility}, ${width}, ${height}, ${blurhash})
-    RETURNING ${photoColumns}, NULL AS alt, visibility = 'private' AS restricted`)
+    RETURNING ${photoColumns('id')}, NULL AS alt, visibility = 'private' AS restricted`)
   try {
     await writePhotoFiles(settings.mediaDir, photo.id, files)
   } catch (cause) {

@@ -51,7 +51,7 @@ async function insertWithSnapshot(
   const { id, caseId, reporterId, reason, note, text, targetType, targetId } = report
   const inserted = await tx.run(sql`
     WITH shown AS (
-      SELECT photo_id, position, alt FROM photo_uses
+      SELECT photo_id, width, height, blurhash, position, alt FROM photo_uses
       WHERE subject_id = ${targetId} AND subject_table = ${reportTargets[targetType].table}
     ), report AS (
       INSERT INTO reports (id, case_id, reporter_id, reason, note, snapshot, fingerprint)
@@ -59,8 +59,9 @@ async function insertWithSnapshot(
         ${text} || ARRAY(SELECT photo_id FROM shown ORDER BY photo_id)::text, 'UTF8')))
       ON CONFLICT (id) DO NOTHING RETURNING id
     ), kept AS (
-      INSERT INTO photo_uses (subject_id, subject_table, photo_id, position, alt, readers)
-      SELECT report.id, 'reports', photo_id, position, alt, '{}' FROM report, shown
+      INSERT INTO photo_uses
+        (subject_id, subject_table, readers, photo_id, width, height, blurhash, position, alt)
+      SELECT report.id, 'reports', '{}', shown.* FROM report, shown
     )
     SELECT FROM report`)
   if (!inserted) throw new ApiError('id_taken')
