@@ -22,12 +22,15 @@ const giveRole = (role: Me['role'], summary: string): Command => ({
   },
 })
 
+/** A whole country's clinics take longer than a request's query may. */
+const IMPORT_TIMEOUT_MS = 600_000
+
 const importClinicFile: Command = {
   argument: 'FILE.csv',
   summary: 'Add clinics from the columns name, address, lat, lng, phone and hours',
   async run({ db }, path) {
     const { clinics, unknownTitles } = readClinics(await readText(path))
-    const added = await importClinics(db, clinics)
+    const added = await importClinics(db.withTimeout(IMPORT_TIMEOUT_MS), clinics)
     const outcome = `Clinics added: ${added}. Already known: ${clinics.length - added}.`
     if (unknownTitles.length === 0) return outcome
     return `${outcome} Columns not read: ${unknownTitles.join(', ')}.`

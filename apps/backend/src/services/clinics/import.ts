@@ -13,11 +13,12 @@ export const importKeyOf = ({ name, lat, lng }: NewClinic) =>
 /** Adds, in one statement, the clinics that are new to the directory. Answers how many. */
 export function importClinics(db: Queries, clinics: NewClinic[]): Promise<number> {
   const rows = clinics.map(clinic => ({ ...clinic, import_key: importKeyOf(clinic) }))
+  // Sorting ends every look for a duplicate before the table starts to grow.
   return db.run(sql`
     INSERT INTO clinics (name, address, lat, lng, phone, hours, import_key)
     SELECT name, address, lat, lng, phone, hours, import_key
     FROM json_populate_recordset(NULL::clinics, ${JSON.stringify(rows)}) given
     WHERE search_text(given.name) <> ALL (ARRAY(
       SELECT search_text(c.name) FROM clinics c WHERE ${isAtGivenPlace}))
-    ON CONFLICT (import_key) DO NOTHING`)
+    ORDER BY import_key ON CONFLICT (import_key) DO NOTHING`)
 }
