@@ -30,8 +30,12 @@ const summaryColumns = sql`
   c.opened_at AS "openedAt", c.hidden_at AS "hiddenAt",
   ${memberSummaryOf('c.author_id')} AS author, ${currentContent} AS current,
   (SELECT ${snapshot} ${openReports} ORDER BY r.created_at, r.id LIMIT 1) AS snapshot,
-  (SELECT count(DISTINCT r.reporter_id) ${openReports}) AS "reporterCount",
-  ARRAY(SELECT DISTINCT r.reason ${openReports} ORDER BY 1) AS reasons`
+  tally.*`
+
+const tally = sql`LATERAL (
+  SELECT count(DISTINCT r.reporter_id) AS "reporterCount",
+    coalesce(json_agg(DISTINCT r.reason ORDER BY r.reason), '[]') AS reasons
+  ${openReports}) tally`
 
 const listCases =
   <Row extends ReportCaseSummary>(condition: Sql, order: Order<Row>) =>
@@ -39,7 +43,7 @@ const listCases =
     const page = paging<Row>(order, input)
     return page.toPage(
       await db.all(sql`
-        SELECT ${summaryColumns} FROM report_cases c
+        SELECT ${summaryColumns} FROM report_cases c, ${tally}
         WHERE ${condition} AND ${caseOpenTo(moderatorId)} AND ${page.after}
         ORDER BY ${page.orderBy} LIMIT ${page.size}`)
     )
@@ -56,7 +60,7 @@ export const listOpenCases = listCases<ReportCaseSummary & { openedAt: string }>
 )
 
 export const listHiddenCases = listCases<ReportCaseSummary & { hiddenAt: string }>(
-  sql`c.hidden_at IS NOT NULL AND ${currentContent} IS NOT NULL`,
+  sql`c.hidden_at IS NOT NULL AND ${fromCaseItem(() => sql`TRUE`)}`,
   newestFirst('c.hidden_at', 'c.id', 'hiddenAt')
 )
 
@@ -69,6 +73,6 @@ export const getCase = (db: Queries, moderatorId: string, id: string) =>
           ${memberSummaryOf('r.reporter_id')} AS reporter
         ${openReports} ORDER BY r.created_at, r.id LIMIT ${MAX_PAGE_SIZE}
       ) report)) AS reports
-    FROM report_cases c
+    FROM report_cases c, ${tally}
     WHERE c.id = ${id} AND coalesce(c.opened_at, c.hidden_at) IS NOT NULL
       AND ${caseOpenTo(moderatorId)}`)
