@@ -116,7 +116,7 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        ...['lucide-react-native', '@expo-google-fonts/inter', 'date-fns'].map(name => ({
+        ...['lucide-react-native', '@expo-google-fonts/inter'].map(name => ({
           name,
           allowTypeImports: true,
           message: 'Import the one file that you need: Metro bundles the whole index.',

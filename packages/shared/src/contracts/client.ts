@@ -2,7 +2,7 @@ import { API_PREFIX, fillPath, hasJsonBody, isPathField, type Endpoint } from '.
 import { endpoints, type EndpointName, type Output, type Sent } from './endpoints'
 import { ApiError, errorBodySchema, isErrorCode, type ErrorCode } from './errors'
 
-export interface CallOptions {
+interface CallOptions {
   /** The multipart body of an endpoint that takes a file. */
   form?: FormData
   /** Hears how much of the body has been sent, from 0 to 1. */

@@ -3,7 +3,7 @@ import type { z } from 'zod'
 export const API_PREFIX = '/api/v1'
 
 /** The least that a caller must be. */
-export type Access = 'guest' | 'member' | 'moderator'
+type Access = 'guest' | 'member' | 'moderator'
 
 export interface Endpoint {
   summary: string

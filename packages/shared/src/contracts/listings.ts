@@ -26,8 +26,6 @@ export const listingCardSchema = listingHead
   .extend({ authorId: idField, photo: photoSchema })
   .meta({ id: 'ListingCard' })
 
-export type ListingCard = z.infer<typeof listingCardSchema>
-
 const listingPinSchema = listingHead.extend(pointSchema.shape).meta({ id: 'ListingPin' })
 
 export type ListingPin = z.infer<typeof listingPinSchema>

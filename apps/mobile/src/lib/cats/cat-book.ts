@@ -10,7 +10,7 @@ const recordKinds = Object.keys(emptyBook())
 export const queuedChanges = (items: Queued<string, unknown>[]) =>
   items.filter((item): item is Queued<string, Change> => recordKinds.includes(item.kind))
 
-export type CatBookStore = ReturnType<typeof openCatBook>
+type CatBookStore = ReturnType<typeof openCatBook>
 
 /**
  * What the screens show: the synced records with the outbox laid over them. A change is stored in

@@ -2,7 +2,7 @@ import type { z } from 'zod'
 import type { Translated } from '../../rules/languages'
 import type { AlertToggle } from '../alert-toggles'
 
-export interface AlertWording {
+interface AlertWording {
   /** One line: the row under Activity, the notification's title and the subject of a mail. */
   title: string
   body?: string
