@@ -1,4 +1,10 @@
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins'
+import type { ExpoConfig } from 'expo/config'
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins'
 import en from './locales/en.json'
 import { version } from './package.json'
 
@@ -27,7 +33,14 @@ const withRoomForRecords: ConfigPlugin = config =>
     return gradle
   })
 
-export default withRoomForRecords({
+/** expo-notifications asks iOS for remote push. The app's notifications are all local. */
+const withoutRemotePush: ConfigPlugin = config =>
+  withEntitlementsPlist(config, entitlements => {
+    delete entitlements.modResults['aps-environment']
+    return entitlements
+  })
+
+const app: ExpoConfig = {
   name: 'Whiskerhood',
   slug: 'whiskerhood',
   scheme: 'whiskerhood',
@@ -41,6 +54,8 @@ export default withRoomForRecords({
     bundleIdentifier: appId,
     associatedDomains: serverHosts.flatMap(host => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP reaches only a server on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {
     package: appId,
@@ -55,7 +70,14 @@ export default withRoomForRecords({
       category: ['BROWSABLE', 'DEFAULT'],
       data: linkedPaths.map(path => ({ scheme: 'https', host, ...path })),
     })),
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries bring these. Writing to storage stays: up to Android 9 the camera needs it.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   extra: { platformsWithMap: (['ios', 'android'] as const).filter(platform => mapKeys[platform]) },
   plugins: [
@@ -102,4 +124,6 @@ export default withRoomForRecords({
       { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android },
     ],
   ],
-})
+}
+
+export default withoutRemotePush(withRoomForRecords(app))
