@@ -1,9 +1,9 @@
 import { listingKinds, snapToGrid, type Point, type Sent } from '@whiskerhood/shared'
 import { segmentOf, type Browsing, type ListingFilters } from '../lib/listings/browsing'
-import { useSettings } from '../store/settings'
+import { changeSettings, useSettings } from '../store/settings'
 
 export const changeBrowsing = (change: Partial<Browsing>) =>
-  void useSettings.setState(({ browsing }) => ({ browsing: { ...browsing, ...change } }))
+  changeSettings({ browsing: { ...useSettings.getState().browsing, ...change } })
 
 export function changeFilters(change: Partial<ListingFilters>): void {
   const { segment, filters } = useSettings.getState().browsing

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { issuesIn } from '@whiskerhood/shared'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form'
 import type { z } from 'zod'
 import { useAccount } from '../store/session'
@@ -25,10 +25,23 @@ export function useDraftForm<Typed extends FieldValues, Checked>(
   const saved = useAccount().drafts.store.getState()[key] as Partial<Typed> | undefined
   const form = useCheckedForm(schema, { ...empty, ...saved } as DefaultValues<Typed>)
   const { subscribe } = form
+  const isDiscarded = useRef(false)
   useEffect(
     () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(key, values) }),
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          // A late change, such as the keyboard's last correction, must not revive what was sent.
+          if (!isDiscarded.current) saveDraft(key, values)
+        },
+      }),
     [subscribe, key]
   )
-  return { form, discardDraft: () => saveDraft(key, undefined) }
+
+  function discardDraft(): void {
+    isDiscarded.current = true
+    saveDraft(key, undefined)
+  }
+
+  return { form, discardDraft }
 }

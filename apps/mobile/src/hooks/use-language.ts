@@ -2,7 +2,7 @@ import { languages, type Language } from '@whiskerhood/shared'
 import { getLocales } from 'expo-localization'
 import { useTranslation } from 'react-i18next'
 import { useSession } from '../store/session'
-import { useSettings } from '../store/settings'
+import { changeSettings } from '../store/settings'
 import { enqueue } from './use-outbox'
 
 /** The first of the phone's languages that the app speaks. */
@@ -19,6 +19,6 @@ export function shareLanguage(language: Language): void {
 }
 
 export function chooseLanguage(language: Language): void {
-  useSettings.setState({ language })
+  changeSettings({ language })
   shareLanguage(language)
 }

@@ -8,7 +8,7 @@ import type { City } from '../lib/places/city-list'
 import { locate } from '../lib/places/locate'
 import { keys } from '../lib/queries/keys'
 import { usePlaceRequests, type PinRequest } from '../store/place-requests'
-import { useSettings, type Place } from '../store/settings'
+import { changeSettings, useSettings, type Place } from '../store/settings'
 import { useFormat } from './use-format'
 import { useLanguage } from './use-language'
 import { useLocate } from './use-locate'
@@ -22,7 +22,7 @@ export const usePlace = () => useSettings(state => state.place)
 export const useHasMap = () => useDevice().MapView !== null
 
 const setPlace = ({ lat, lng }: Point, source: Place['source'], name = nameOfPlace({ lat, lng })) =>
-  useSettings.setState({ place: { lat, lng, source, name } })
+  changeSettings({ place: { lat, lng, source, name } })
 
 /** Opens the screens on which a city is chosen or a pin is dropped. */
 export function usePlacePickers() {

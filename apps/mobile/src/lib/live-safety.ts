@@ -7,9 +7,6 @@ import type { AccountSocket } from './socket'
 /** Applies a suspension, or a block made on the member's other phone, as soon as it can be known. */
 export function followSafety(socket: AccountSocket, api: Client): void {
   socket.on('member:blocked', ({ id }) => void forgetMember(id))
-  socket.on('alert:new', ({ kind }) => {
-    if (kind === 'suspended' || kind === 'reinstated') void invalidate(keys.me)
-  })
   socket.on('connect', () => {
     void invalidate(keys.me)
     // Of all that is cached, only the feed's older pages would never be fetched again.

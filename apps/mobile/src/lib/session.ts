@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import { ApiError, createClient, type Me, type Session } from '@whiskerhood/shared'
+import { ApiError, createClient, meSchema, type Me, type Session } from '@whiskerhood/shared'
 import type { Device } from '../device/device'
 import { i18n } from '../i18n'
 import { showToast } from '../store/overlays'
@@ -7,9 +6,13 @@ import { currentAccount, useSession } from '../store/session'
 import { openAccount } from './account'
 import { api } from './api'
 import { sendRequest } from './http'
+import { phoneShelf } from './phone-storage'
 
 const TOKEN_KEY = 'token'
-const MEMBER_KEY = 'v1/member'
+const MEMBER_KEY = 'member'
+
+const shelf = phoneShelf<Me>()
+const memberOutline = meSchema.pick({ id: true, displayName: true })
 
 /** Speaks to the server whichever account is open, or none. */
 const clientOutsideAccount = ({ serverUrl }: Device, headers?: Record<string, string>) =>
@@ -25,7 +28,7 @@ async function enter(device: Device, session: Session | null, wasRefused = false
 }
 
 async function forgetSession({ secrets }: Device): Promise<void> {
-  await Promise.allSettled([AsyncStorage.removeItem(MEMBER_KEY), secrets.remove(TOKEN_KEY)])
+  await Promise.allSettled([shelf.remove(MEMBER_KEY), secrets.remove(TOKEN_KEY)])
 }
 
 /** False unless the server says so. */
@@ -53,10 +56,10 @@ async function leaveRefused(device: Device): Promise<void> {
 
 async function readSession(device: Device): Promise<Session | null> {
   const [member, token] = await Promise.all([
-    AsyncStorage.getItem(MEMBER_KEY),
+    shelf.get(MEMBER_KEY, memberOutline),
     device.secrets.get(TOKEN_KEY),
   ])
-  if (member && token) return { token, member: JSON.parse(member) as Me }
+  if (member && token) return { token, member }
   // The keychain outlives an uninstall, so a token alone is left over from an earlier install.
   await forgetSession(device)
   return null
@@ -64,11 +67,16 @@ async function readSession(device: Device): Promise<Session | null> {
 
 export async function restoreSession(device: Device): Promise<void> {
   await enter(device, await readSession(device).catch(() => null))
+  // No form is open yet, so only what is saved can hold a photo.
+  const { drafts, outbox, photos } = currentAccount()
+  await photos
+    .releaseAllBut([drafts.store.getState(), outbox.store.getState()])
+    .catch(() => undefined)
 }
 
 export async function signIn(device: Device, session: Session): Promise<void> {
   await device.secrets.set(TOKEN_KEY, session.token)
-  await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(session.member))
+  await shelf.set(MEMBER_KEY, session.member)
   await enter(device, session)
 }
 
@@ -85,9 +93,13 @@ export async function renewSession(device: Device, session: Session): Promise<vo
 
 /** Removes the signed-in account from the phone, and goes on as a guest. */
 export async function eraseSession(device: Device): Promise<void> {
-  await currentAccount().erase()
-  await forgetSession(device)
-  await enter(device, null)
+  try {
+    await currentAccount().erase()
+  } finally {
+    // Erasing closes the account first, so even after a failure the app cannot stay in it.
+    await forgetSession(device)
+    await enter(device, null)
+  }
 }
 
 /** Works offline too: the token then stays unrevoked, but no longer exists anywhere. */
@@ -99,5 +111,6 @@ export async function signOut(device: Device): Promise<void> {
 /** Takes in the server's newest word on the signed-in member. */
 export async function rememberMember(member: Me): Promise<void> {
   useSession.setState({ member })
-  await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member))
+  // The next start asks the server again, so a full phone loses nothing.
+  await shelf.set(MEMBER_KEY, member).catch(() => undefined)
 }

@@ -1,4 +1,6 @@
+import { useMutation } from '@tanstack/react-query'
 import { useEffect, type PropsWithChildren } from 'react'
+import { FailedStart } from '../components/accounts/FailedStart'
 import { useDevice } from '../device/device'
 import { useFreshMember } from '../hooks/api/use-account'
 import { watchConnection } from '../lib/connection'
@@ -10,17 +12,19 @@ import { useSession } from '../store/session'
 export function SessionProvider({ children }: PropsWithChildren) {
   const device = useDevice()
   const account = useSession(state => state.account)
+  const { mutate: restore, isError } = useMutation({ mutationFn: restoreSession })
   useFreshMember()
 
   useEffect(() => {
-    void restoreSession(device)
+    restore(device)
     return watchConnection(device.serverUrl)
-  }, [device])
+  }, [device, restore])
 
   // Screens stay mounted through a change of account, and have by now redrawn for the new one.
   useEffect(() => {
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
   }, [account])
 
-  return account && children
+  if (account) return children
+  return isError && <FailedStart onRetry={() => restore(device)} />
 }

@@ -6,7 +6,7 @@ import { useDevice } from '../device/device'
 import { phoneLanguage } from '../hooks/use-language'
 import { useScheme } from '../hooks/use-theme'
 import { i18n } from '../i18n'
-import { useSettings } from '../store/settings'
+import { restoreSettings, useSettings } from '../store/settings'
 import { fonts } from '../theme/fonts'
 
 /** Applies the theme, language and fonts. Until they are loaded the splash screen stays up. */
@@ -18,7 +18,7 @@ export function SettingsProvider({ children }: PropsWithChildren) {
   const [hasSettings, setHasSettings] = useState(false)
 
   useEffect(() => {
-    void Promise.resolve(useSettings.persist.rehydrate()).then(() => setHasSettings(true))
+    void Promise.allSettled([restoreSettings()]).then(() => setHasSettings(true))
   }, [])
   useLayoutEffect(() => setSystemTheme(theme), [setSystemTheme, theme])
   useLayoutEffect(() => void i18n.changeLanguage(language ?? phoneLanguage()), [language])

@@ -32,6 +32,7 @@ export const trouble = {
   crashBody: 'Your drafts and unsent items are safe.',
   offline: "You're offline. Changes will send later.",
   damaged: 'Something saved on this phone was damaged and could not be read.',
+  unreadable: 'What is saved on this phone could not be read. Free some space and try again.',
 }
 
 export const time = {

@@ -32,6 +32,8 @@ export const trouble = {
   crashBody: 'Tus borradores y envíos pendientes están a salvo.',
   offline: 'Sin conexión. Todo se enviará después.',
   damaged: 'Algo guardado en este teléfono estaba dañado y no se ha podido leer.',
+  unreadable:
+    'No se ha podido leer lo guardado en este teléfono. Libera espacio e inténtalo de nuevo.',
 }
 
 export const time = {

@@ -1,4 +1,5 @@
 import type { CatRecord } from '@whiskerhood/shared'
+import { z } from 'zod'
 import type { AccountStorage } from '../storage'
 
 /** What the server held at one revision. */
@@ -14,6 +15,8 @@ export interface Snapshot {
  */
 const bucketOf = (id: string) => id.slice(-2)
 
+const bucketOutline = z.array(z.object({ id: z.string(), kind: z.string() }))
+
 /** The phone's stored copy of the member's cats and health records. */
 export function openSavedRecords(storage: AccountStorage) {
   const buckets = storage.shelf<CatRecord[]>('cat-records')
@@ -21,7 +24,7 @@ export function openSavedRecords(storage: AccountStorage) {
 
   return {
     async load(): Promise<Snapshot> {
-      const [saved, last] = await Promise.all([buckets.all(), sync.get('last')])
+      const [saved, last] = await Promise.all([buckets.all(bucketOutline), sync.get('last')])
       const records = new Map(
         Object.values(saved)
           .flat()

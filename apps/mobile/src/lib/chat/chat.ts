@@ -3,7 +3,7 @@ import type { AccountSocket } from '../socket'
 import type { Shelf } from '../storage'
 import { createChatStore } from './chat-store'
 import { createListSync } from './list-sync'
-import { keepThreadsSaved } from './saved-threads'
+import { keepThreadsSaved, readSavedThreads } from './saved-threads'
 import { lastSeqOf, withAnnounced, withReadMark, type Thread } from './thread'
 import { createThreadSync } from './thread-sync'
 import { trackTyping } from './typing'
@@ -25,7 +25,7 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 
 /** One account's conversations: saved on the phone, moved on by events, and mended over HTTP. */
 export async function openChat({ ownId, api, socket, shelf, signal, onUnseen }: ChatOptions) {
-  const store = createChatStore(await shelf.all())
+  const store = createChatStore(await readSavedThreads(shelf))
   const threads = createThreadSync(store, api)
   const list = createListSync(store, api, threads)
   keepThreadsSaved(store, shelf)

@@ -1,4 +1,5 @@
 import { countBytes } from '@whiskerhood/shared'
+import { z } from 'zod'
 import type { Shelf } from '../storage'
 import type { ChatStore, Threads } from './chat-store'
 import type { Thread } from './thread'
@@ -6,6 +7,13 @@ import type { Thread } from './thread'
 const SAVED_THREADS = 20
 const SAVED_MESSAGES = 60
 const MAX_THREAD_BYTES = 80_000
+
+const outline = z.object({
+  conversation: z.object({ member: z.object({ id: z.string() }) }),
+  messages: z.array(z.object({ seq: z.int() })),
+})
+
+export const readSavedThreads = (shelf: Shelf<Thread>) => shelf.all(outline)
 
 const lastActiveAt = ({ messages }: Thread) => messages.at(-1)?.sentAt ?? ''
 

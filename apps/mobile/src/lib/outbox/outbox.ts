@@ -1,4 +1,5 @@
 import { ApiError, hasErrorCode } from '@whiskerhood/shared'
+import { z } from 'zod'
 import { createStore } from 'zustand'
 import type { Shelf } from '../storage'
 import type { Queued, WritesOf } from './write'
@@ -24,7 +25,9 @@ function delayAfter(failures: number, { retryAfterSeconds = 0 }: ApiError): numb
 /** One account's queue of writes. It sends what it restored once `sendNow` is called. */
 export async function openOutbox<Payloads>(options: OutboxOptions<Payloads>) {
   const { shelf, writes, signal, onWishRefused } = options
-  const restored = Object.values(await shelf.all()).sort((a, b) => a.order - b.order)
+  const laneOf = ({ kind, payload }: Item<Payloads>) => writes[kind].lane(payload)
+  const outline = z.custom<Item<Payloads>>().refine(item => item.order > 0 && laneOf(item))
+  const restored = Object.values(await shelf.all(outline)).sort((a, b) => a.order - b.order)
   const store = createStore(() => ({ items: restored }))
   let lastOrder = restored.at(-1)?.order ?? 0
   let lastSave: Promise<unknown> = Promise.resolve()
@@ -32,7 +35,6 @@ export async function openOutbox<Payloads>(options: OutboxOptions<Payloads>) {
   const sleepers = new Set<() => void>()
 
   const items = () => store.getState().items
-  const laneOf = ({ kind, payload }: Item<Payloads>) => writes[kind].lane(payload)
   const nextIn = (lane: string) => items().find(item => !item.refusal && laneOf(item) === lane)
 
   async function remove(item: Item<Payloads>): Promise<void> {

@@ -11,6 +11,9 @@ import { createStore } from 'zustand'
 import type { PhotoFiles } from '../../device/photo-files'
 import type { Shelf } from '../storage'
 
+/** Android runs five calls to a server at once. More uploads would make the rest time out. */
+const UPLOADS_AT_ONCE = 3
+
 /** A photo on the phone, in a draft or a queued write. Its `id` is its file's name. */
 export interface LocalPhoto extends Pick<Photo, 'id' | 'width' | 'height' | 'alt'> {
   visibility: PhotoVisibility
@@ -37,6 +40,7 @@ export type LocalPhotos = Awaited<ReturnType<typeof openLocalPhotos>>
 export async function openLocalPhotos({ shelf, files, api }: Options) {
   const kept = new Map(Object.entries(await shelf.all()))
   const inFlight = new Map<string, Promise<string>>()
+  const turns: Promise<unknown>[] = []
   const store = createStore<Record<string, UploadState | undefined>>()(() => ({}))
 
   async function record(name: string, uploadedId?: string): Promise<void> {
@@ -44,14 +48,18 @@ export async function openLocalPhotos({ shelf, files, api }: Options) {
     await shelf.set(name, { uploadedId })
   }
 
-  async function transfer({ id: name, visibility }: LocalPhoto): Promise<string> {
+  async function transfer(
+    { id: name, visibility }: LocalPhoto,
+    turn?: Promise<unknown>
+  ): Promise<string> {
     const onProgress = (fraction: number) => store.setState({ [name]: { fraction } })
+    onProgress(0)
+    await turn
     try {
       const part = files.formPartOf(name)
       if (!part) throw new ApiError('photo_unreadable')
       const form = new FormData()
       form.append('photo', part)
-      onProgress(0)
       const { id } = await api.uploadPhoto({ visibility }, { form, onProgress })
       // Failing to note it down costs only a second upload after a restart.
       if (kept.has(name)) await record(name, id).catch(() => undefined)
@@ -63,19 +71,32 @@ export async function openLocalPhotos({ shelf, files, api }: Options) {
     }
   }
 
+  function transferInTurn(photo: LocalPhoto): Promise<string> {
+    const sending = transfer(photo, turns.length === UPLOADS_AT_ONCE ? turns.shift() : undefined)
+    turns.push(Promise.allSettled([sending]))
+    return sending.finally(() => inFlight.delete(photo.id))
+  }
+
   /** Resolves with the server's id. A photo that is uploaded, or on its way, is not sent again. */
   function upload(photo: AnyPhoto): Promise<string> {
     if (!isLocal(photo)) return Promise.resolve(photo.id)
     const uploadedId = kept.get(photo.id)?.uploadedId
     if (uploadedId) return Promise.resolve(uploadedId)
-    const sending =
-      inFlight.get(photo.id) ?? transfer(photo).finally(() => inFlight.delete(photo.id))
+    const sending = inFlight.get(photo.id) ?? transferInTurn(photo)
     inFlight.set(photo.id, sending)
     return sending
   }
 
   const uploadAll = (photos: AnyPhoto[]) =>
     Promise.all(photos.map(async photo => ({ id: await upload(photo), alt: photo.alt })))
+
+  async function remove(names: string[]): Promise<void> {
+    for (const name of names) {
+      kept.delete(name)
+      files.remove(name)
+      await shelf.remove(name)
+    }
+  }
 
   return {
     store,
@@ -111,12 +132,12 @@ export async function openLocalPhotos({ shelf, files, api }: Options) {
       }
     },
 
-    async release(photos: AnyPhoto[]): Promise<void> {
-      for (const { id } of photos.filter(isLocal)) {
-        kept.delete(id)
-        files.remove(id)
-        await shelf.remove(id)
-      }
+    release: (photos: AnyPhoto[]) => remove(photos.filter(isLocal).map(({ id }) => id)),
+
+    /** Frees the photos that nothing in `holders` names, such as those of a form that was killed. */
+    releaseAllBut(holders: unknown): Promise<void> {
+      const held = JSON.stringify(holders)
+      return remove([...kept.keys()].filter(name => !held.includes(name)))
     },
 
     removeAllFiles(): void {

@@ -14,7 +14,7 @@ import { Segmented } from '../../components/ui/Segmented'
 import { Text } from '../../components/ui/Text'
 import { chooseLanguage, useLanguage } from '../../hooks/use-language'
 import { useMember } from '../../store/session'
-import { useSettings } from '../../store/settings'
+import { changeSettings, useSettings } from '../../store/settings'
 import { themeChoices } from '../../theme/tokens'
 
 export function SettingsScreen() {
@@ -32,7 +32,7 @@ export function SettingsScreen() {
           options={themeChoices}
           value={theme}
           labelOf={choice => t(`settings.themes.${choice}`)}
-          onChange={choice => useSettings.setState({ theme: choice })}
+          onChange={choice => changeSettings({ theme: choice })}
         />
       </Section>
       <Section title={t('settings.language')}>

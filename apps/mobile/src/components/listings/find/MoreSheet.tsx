@@ -1,31 +1,23 @@
 import {
   ageGroups,
-  coats,
-  companions,
   listingFactNames,
   listingSearchInput,
   MAX_LISTING_SEARCH_LENGTH,
-  sexField,
   sexNames,
 } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
 import { useBrowsing } from '../../../hooks/use-browsing'
 import { useCheckedForm } from '../../../hooks/use-form'
 import { useLanguage } from '../../../hooks/use-language'
-import { noMoreFilters } from '../../../lib/listings/browsing'
+import { filtersSchema, noMoreFilters } from '../../../lib/listings/browsing'
 import { ChoiceField } from '../../ui/ChoiceField'
 import { TextField } from '../../ui/TextField'
 import { CoatField, GoodWithField } from '../CatChoices'
 import { FilterSheet } from './FilterSheet'
 
-const schema = z.object({
-  words: listingSearchInput.shape.words.default(null),
-  sex: sexField.nullable(),
-  age: z.enum(ageGroups).nullable(),
-  coat: z.enum(coats).nullable(),
-  goodWith: z.array(z.enum(companions)),
-})
+const schema = filtersSchema
+  .omit({ status: true, breed: true })
+  .extend({ words: listingSearchInput.shape.words.default(null) })
 
 export function MoreSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
