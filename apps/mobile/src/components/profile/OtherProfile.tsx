@@ -1,6 +1,7 @@
 import type { MemberProfile } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
 import { useFollow } from '../../hooks/api/use-follow'
+import { refreshingAlso } from '../../hooks/api/use-paged-query'
 import { useMemberPosts } from '../../hooks/api/use-posts'
 import { withFollow } from '../../lib/queries/member-cache'
 import { PostList } from '../posts/PostList'
@@ -21,7 +22,7 @@ export function OtherProfile({ profile, onRefresh }: Props) {
 
   return (
     <PostList
-      list={{ ...posts, refresh: () => Promise.all([posts.refresh(), onRefresh()]) }}
+      list={refreshingAlso(posts, { refetch: onRefresh })}
       header={
         <ProfileHeader
           member={member}

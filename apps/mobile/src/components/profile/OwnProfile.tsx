@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import { useCallback, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useProfile } from '../../hooks/api/use-members'
+import { refreshingAlso } from '../../hooks/api/use-paged-query'
 import { useMemberPosts, useWithUnsentPosts } from '../../hooks/api/use-posts'
 import { PostList } from '../posts/PostList'
 import { Button } from '../ui/Button'
@@ -21,7 +22,7 @@ export function OwnProfile({ member, children }: PropsWithChildren<{ member: Me 
 
   return (
     <PostList
-      list={{ ...posts, refresh: () => Promise.all([posts.refresh(), refetch()]) }}
+      list={refreshingAlso(posts, { refetch })}
       header={
         <ProfileHeader
           member={{ ...member, ...profile }}

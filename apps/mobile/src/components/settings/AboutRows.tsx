@@ -8,10 +8,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Video from 'lucide-react-native/icons/video'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { useContactEmail, useOpenLegalPage } from '../../hooks/api/use-operator'
 import { useLanguage } from '../../hooks/use-language'
-import { showError } from '../../store/overlays'
+import { openLink } from '../../lib/open-link'
 import { Icon } from '../ui/Icon'
 import { Row, RowGroup } from '../ui/Row'
 
@@ -58,7 +57,7 @@ export function AboutRows() {
           label={t('settings.contact')}
           detail={contactEmail}
           end={leavesApp}
-          onPress={() => Linking.openURL(`mailto:${contactEmail}`).catch(showError)}
+          onPress={() => openLink(`mailto:${contactEmail}`)}
         />
       )}
     </RowGroup>

@@ -3,16 +3,15 @@ import Mail from 'lucide-react-native/icons/mail'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import type { ShownSighting } from '../../hooks/api/use-sightings'
 import { useOpenConversation } from '../../hooks/use-chat'
 import type { ShownCard } from '../../lib/listings/card'
-import { showError } from '../../store/overlays'
+import { openLink } from '../../lib/open-link'
 import { MemberLine } from '../members/MemberLine'
 import { Button } from '../ui/Button'
 import { IconLine } from '../ui/IconLine'
 
-const opening = (url: string) => () => Linking.openURL(url).catch(showError)
+const opening = (url: string) => () => openLink(url)
 
 /** An address may hold `?` or `&`, which must not become fields of the new mail. */
 const mailUrlOf = (email: string) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`

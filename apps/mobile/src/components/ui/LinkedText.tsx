@@ -1,7 +1,6 @@
 import { useMemo, type ComponentProps } from 'react'
-import { Linking } from 'react-native'
 import { splitLinks } from '../../lib/links'
-import { showError } from '../../store/overlays'
+import { openLink } from '../../lib/open-link'
 import { Text } from './Text'
 
 /** What a member wrote, with its addresses tappable. Links take `color` too, when one is given. */
@@ -17,7 +16,7 @@ export function LinkedText({ text, ...props }: { text: string } & ComponentProps
             variant={props.variant}
             color={props.color ?? 'link'}
             className="underline"
-            onPress={() => void Linking.openURL(url).catch(showError)}
+            onPress={() => void openLink(url)}
           >
             {piece}
           </Text>

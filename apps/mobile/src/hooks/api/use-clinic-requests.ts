@@ -8,6 +8,7 @@ import { invalidate } from '../../lib/queries/query-client'
 import { confirm } from '../../store/overlays'
 import { enqueue, useQueued } from '../use-outbox'
 import { useAction } from './use-action'
+import { confidential } from './use-moderation'
 import { usePagedQuery } from './use-paged-query'
 import { useUnsentRows } from './use-unsent-rows'
 
@@ -58,10 +59,11 @@ export function useWithdrawClinicRequest(id: string) {
 }
 
 export const usePendingClinicRequests = () =>
-  usePagedQuery(keys.clinics.pendingRequests, cursor => api.listPendingClinicRequests({ cursor }), {
-    staleTime: 0,
-    meta: { saved: 'never' },
-  })
+  usePagedQuery(
+    keys.clinics.pendingRequests,
+    cursor => api.listPendingClinicRequests({ cursor }),
+    confidential
+  )
 
 export const useDecideClinicRequest = (id: string) =>
   useAction(async ({ isYes, reason }: { isYes: boolean; reason: string }) => {

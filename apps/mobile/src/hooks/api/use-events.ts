@@ -7,6 +7,7 @@ import { storeEvent } from '../../lib/queries/event-cache'
 import { keys } from '../../lib/queries/keys'
 import { enqueue, useQueued } from '../use-outbox'
 import { useAction } from './use-action'
+import { confidential } from './use-moderation'
 import { usePagedQuery } from './use-paged-query'
 
 /** Spots go quickly, so a list is fetched again whenever it is opened. */
@@ -49,10 +50,7 @@ export const useCancelEvent = (id: string) =>
   useAction(async (reason: string) => storeEvent(await api.cancelEvent({ id, reason })))
 
 export const useRoster = (id: string) =>
-  usePagedQuery(keys.events.roster(id), cursor => api.listRoster({ id, cursor }), {
-    ...fresh,
-    meta: { saved: 'never' },
-  })
+  usePagedQuery(keys.events.roster(id), cursor => api.listRoster({ id, cursor }), confidential)
 
 export const useMarkAttendance = (id: string, volunteer: Volunteer) =>
   useAction(async (attended: boolean) => {

@@ -8,7 +8,7 @@ import { useAction } from './use-action'
 import { usePagedQuery } from './use-paged-query'
 
 /** Colleagues change it at any moment, and it holds private things that a phone must not keep. */
-const confidential = { staleTime: 0, meta: { saved: 'never' } } as const
+export const confidential = { staleTime: 0, meta: { saved: 'never' } } as const
 
 export const useOpenCases = () =>
   usePagedQuery(keys.moderation.open, cursor => api.listOpenCases({ cursor }), confidential)

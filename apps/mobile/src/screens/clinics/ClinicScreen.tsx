@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
-import { openURL } from 'expo-linking'
 import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,7 +16,7 @@ import { Text } from '../../components/ui/Text'
 import { useClinic, useOthersReviews, useUnsentReview } from '../../hooks/api/use-clinics'
 import { refreshingAlso } from '../../hooks/api/use-paged-query'
 import { useAsMember } from '../../hooks/use-as-member'
-import { showError } from '../../store/overlays'
+import { openLink } from '../../lib/open-link'
 import { useMember } from '../../store/session'
 
 export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -41,7 +40,7 @@ export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
           variant="outline"
           icon={Phone}
           label={t('clinics.call')}
-          onPress={() => openURL(`tel:${phone}`).catch(showError)}
+          onPress={() => openLink(`tel:${phone}`)}
         />
       )}
       <Button

@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { Button } from '../../components/ui/Button'
 import { Card } from '../../components/ui/Card'
 import { CardBones } from '../../components/ui/CardBones'
@@ -11,7 +10,7 @@ import { Section } from '../../components/ui/Section'
 import { Text } from '../../components/ui/Text'
 import { useSuspension } from '../../hooks/api/use-moderation'
 import { useFormat } from '../../hooks/use-format'
-import { showError } from '../../store/overlays'
+import { openLink } from '../../lib/open-link'
 import { useMember } from '../../store/session'
 
 function Explanation() {
@@ -36,7 +35,7 @@ function Explanation() {
               <Button
                 icon={Mail}
                 label={t('suspension.write')}
-                onPress={() => Linking.openURL(`mailto:${contactEmail}`).catch(showError)}
+                onPress={() => openLink(`mailto:${contactEmail}`)}
               />
             </Card>
           </Section>

@@ -1,13 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { Icon } from '../../components/ui/Icon'
 import { Row, RowGroup } from '../../components/ui/Row'
 import { Screen } from '../../components/ui/Screen'
 import { Section } from '../../components/ui/Section'
 import { Text } from '../../components/ui/Text'
 import { credits } from '../../lib/credits'
-import { showError } from '../../store/overlays'
+import { openLink } from '../../lib/open-link'
 
 export function CreditsScreen() {
   const { t } = useTranslation()
@@ -23,7 +22,7 @@ export function CreditsScreen() {
                 label={name}
                 detail={`${by}\n${licence}`}
                 end={<Icon of={ExternalLink} size={18} color="muted" />}
-                onPress={() => Linking.openURL(url).catch(showError)}
+                onPress={() => openLink(url)}
               />
             ))}
           </RowGroup>

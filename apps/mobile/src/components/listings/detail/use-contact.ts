@@ -2,10 +2,9 @@ import type { Listing } from '@whiskerhood/shared'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { useOpenConversation } from '../../../hooks/use-chat'
 import { cardOf } from '../../../lib/listings/card'
-import { showError } from '../../../store/overlays'
+import { openLink } from '../../../lib/open-link'
 
 /** The ways to reach a listing's author, for a button or a menu. */
 export function useContact(listing: Listing) {
@@ -21,7 +20,7 @@ export function useContact(listing: Listing) {
     call: phone !== null && {
       label: t('listings.call'),
       icon: Phone,
-      onPress: () => Linking.openURL(`tel:${phone}`).catch(showError),
+      onPress: () => openLink(`tel:${phone}`),
     },
   }
 }
