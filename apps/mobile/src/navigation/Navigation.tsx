@@ -1,4 +1,5 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native'
+import { getLinkingURL } from 'expo-linking'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { useDevice } from '../device/device'
 import { useColors, useScheme } from '../hooks/use-theme'
@@ -17,7 +18,7 @@ export function Navigation() {
       background: colors.page,
       card: colors.card,
       text: colors.ink,
-      border: colors.hairline,
+      border: colors.divider,
       notification: colors.danger,
     },
   }
@@ -29,6 +30,8 @@ export function Navigation() {
       linking={{
         enabled: true,
         prefixes: ['whiskerhood://', `${serverUrl}/open`, serverUrl],
+        // The library's own way drops the link that started the app if reading it takes 150 ms.
+        getInitialURL: getLinkingURL,
         // A linked screen opens on top of the tabs, so that Back has somewhere to go.
         config: { initialRouteName: 'Tabs' },
       }}

@@ -1,26 +1,18 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
-import { useNavigation } from '@react-navigation/native'
-import { useEffect, type PropsWithChildren } from 'react'
+import { type PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { ViewerHost } from '../components/photos/ViewerHost'
 import { ReportHost } from '../components/reports/ReportHost'
 import { DialogHost } from '../components/ui/DialogHost'
 import { MenuHost } from '../components/ui/MenuHost'
-import { useIsSheetOpen } from '../components/ui/Sheet'
 import { ToastHost } from '../components/ui/ToastHost'
-import { useSession } from '../store/session'
-import { useNotificationTaps } from './use-notification-taps'
+import { useOpenSheets } from '../store/overlays'
+import { useInterruptions } from './use-interruptions'
 
 /** Surrounds every screen: the overlays, and what must navigate wherever the person is. */
 export function RootLayout({ children }: PropsWithChildren) {
-  const navigation = useNavigation()
-  const wasRefused = useSession(state => state.wasRefused)
-  const isCovered = useIsSheetOpen()
-  useNotificationTaps()
-
-  useEffect(() => {
-    if (wasRefused) navigation.navigate('SignIn')
-  }, [wasRefused, navigation])
+  const isCovered = useOpenSheets(sheets => sheets.length > 0)
+  useInterruptions()
 
   return (
     <>

@@ -20,7 +20,7 @@ export function TabBar({
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-hairline bg-card px-1"
+      className="flex-row border-t border-divider bg-card px-1"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map(({ key, name }, index) => {

@@ -72,7 +72,11 @@ import { RootLayout } from './RootLayout'
 import { tabs } from './tabs'
 
 /** Looks like a modal. A real one would cover the app's sheets, dialogs and toasts on iOS. */
-const rising = { animation: 'slide_from_bottom' } as const
+const rising = {
+  animation: 'slide_from_bottom',
+  // Since iOS 26 any sideways drag, even on a map, would leave the task.
+  fullScreenGestureEnabled: false,
+} as const
 
 /** Every screen above the tabs, with its deep link. A screen's props declare its parameters. */
 export const rootStack = createNativeStackNavigator({

@@ -39,6 +39,15 @@ export const useOverlays = create<Overlays>(() => ({}))
 
 export const dismiss = (overlay: keyof Overlays) => useOverlays.setState({ [overlay]: undefined })
 
+/** The way to close each open sheet, whether a host or a screen draws it. */
+export const useOpenSheets = create<(() => void)[]>(() => [])
+
+export function closeOverlays(): void {
+  useOverlays.getState().dialog?.answer(false)
+  dismiss('viewer')
+  for (const close of useOpenSheets.getState()) close()
+}
+
 let nextKey = 0
 
 /** Opens a bottom sheet of actions. A `false` entry is left out. */

@@ -13,7 +13,7 @@ const light = {
   'on-highlight': '#1F2933',
   ink: '#1F2933',
   muted: '#5F6673',
-  hairline: '#E5E5E5',
+  divider: '#E5E5E5',
   outline: '#8C8479',
   success: '#147A3A',
   warning: '#A14A08',
@@ -37,7 +37,7 @@ const dark: typeof light = {
   'on-highlight': '#1F2933',
   ink: '#F0F6FC',
   muted: '#9BA4AE',
-  hairline: '#30363D',
+  divider: '#30363D',
   outline: '#6E7681',
   success: '#3FB950',
   warning: '#D29922',
@@ -47,7 +47,7 @@ const dark: typeof light = {
   'on-scrim': '#FFFFFF',
 }
 
-/** Each role is also a class name, as in `bg-card` or `border-hairline`. */
+/** Each role is also a class name, as in `bg-card` or `border-divider`. */
 export const palettes = { light, dark }
 
 export type ColorRole = keyof typeof light
@@ -67,6 +67,9 @@ export const artwork = {
 
 /** Grounds for initials, which are drawn in `on-highlight`. */
 export const avatarColors = ['#FFE4B2', '#CDE8D5', '#D6E4F7', '#F9D6D0', '#E4DAF5', '#CDEBEA']
+
+/** Text grows with the system's size up to double. Beyond that, bars leave a screen no room. */
+export const MAX_TEXT_SCALE = 2
 
 export const shadows = {
   raised: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },

@@ -19,7 +19,7 @@ export const EntryRow = ({ entry, isFirst, isLast, onPress }: Props) => (
     role="button"
     onPress={onPress}
     className={clsx(
-      'min-h-14 flex-row items-center gap-2 border-x border-b border-hairline bg-card py-3 pl-4 pr-3 active:bg-tint',
+      'min-h-14 flex-row items-center gap-2 border-x border-b border-divider bg-card py-3 pl-4 pr-3 active:bg-tint',
       isFirst && 'rounded-t-card border-t',
       isLast && 'rounded-b-card'
     )}

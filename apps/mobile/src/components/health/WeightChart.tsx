@@ -37,7 +37,7 @@ export function WeightChart({ plot }: { plot: ReturnType<typeof plotWeights> }) 
         <G fill={colors.muted} fontFamily="Inter_400Regular" fontSize={11}>
           {gridLines.map(({ y, grams }) => (
             <Fragment key={grams}>
-              <Line x1={LEFT - 6} x2={width} y1={down(y)} y2={down(y)} stroke={colors.hairline} />
+              <Line x1={LEFT - 6} x2={width} y1={down(y)} y2={down(y)} stroke={colors.divider} />
               <Text transform={`translate(0 ${down(y) + 4})`}>{format.decimal(grams / 1000)}</Text>
             </Fragment>
           ))}

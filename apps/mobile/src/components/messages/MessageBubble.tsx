@@ -17,8 +17,8 @@ import { useMessageMenu } from './use-message-menu'
 
 const looks = {
   own: { box: 'border-primary bg-primary', text: 'on-primary', stamp: 'on-primary' },
-  theirs: { box: 'border-hairline bg-card', text: undefined, stamp: 'muted' },
-  removed: { box: 'border-hairline', text: 'muted', stamp: 'muted' },
+  theirs: { box: 'border-divider bg-card', text: undefined, stamp: 'muted' },
+  removed: { box: 'border-divider', text: 'muted', stamp: 'muted' },
 } as const
 
 function Stamp({

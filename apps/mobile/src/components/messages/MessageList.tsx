@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list'
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type NativeScrollEvent } from 'react-native'
+import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-native'
 import { useOlderMessages } from '../../hooks/api/use-messages'
 import type { MessageRow } from '../../lib/chat/shown-messages'
 import { shadows } from '../../theme/tokens'
@@ -39,6 +39,13 @@ export function MessageList({ memberId, rows, hasOlder, isStranger, listRef }: P
   const older = useOlderMessages(memberId)
   const [firstNewIndex] = useState(() => rows.findIndex(row => row.isFirstNew))
   const [isAway, setIsAway] = useState(false)
+  const height = useRef(0)
+
+  /** The keyboard, or a growing composer, must not cover the latest messages. */
+  function stayAtEnd({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < height.current && !isAway) listRef.current?.scrollToEnd({ animated: false })
+    height.current = layout.height
+  }
 
   // One height whatever it holds, so that the rows below it never move.
   const top = (
@@ -55,7 +62,7 @@ export function MessageList({ memberId, rows, hasOlder, isStranger, listRef }: P
   )
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={stayAtEnd}>
       <FlashList
         ref={listRef}
         data={rows}

@@ -18,7 +18,7 @@ export function StrangerNotice({ member, messageId }: Props) {
   const block = useBlock(member)
   const report = useReportMessage(member.id, messageId)
   return (
-    <View className="border-b border-hairline bg-tint px-1 pb-1">
+    <View className="border-b border-divider bg-tint px-1 pb-1">
       <Notice text={t('conversations.stranger')}>
         <Button isCompact variant="link" label={t('blocks.block')} onPress={block.run} />
         <Button isCompact variant="link" label={t('conversations.report')} onPress={report.open} />

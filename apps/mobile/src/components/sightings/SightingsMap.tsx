@@ -34,7 +34,7 @@ export function SightingsMap({ ref, lastSeen, sightings, selectedId, onSelect }:
   })
 
   return (
-    <View className="h-1/3 border-b border-hairline bg-tint">
+    <View className="h-1/3 border-b border-divider bg-tint">
       <ThemedMap
         // A new sighting may lie outside the view.
         key={markers.length}

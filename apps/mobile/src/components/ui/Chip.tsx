@@ -34,7 +34,7 @@ export function Chip(props: Props) {
           'flex-row items-center gap-1.5',
           !isPlain && [
             'rounded-sheet border px-3 py-[7px]',
-            isOn ? 'border-primary bg-primary/15' : 'border-hairline bg-card',
+            isOn ? 'border-primary bg-primary/15' : 'border-divider bg-card',
           ]
         )}
       >

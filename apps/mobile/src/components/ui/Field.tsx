@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
 import { Text } from './Text'
 
 interface Props extends PropsWithChildren {
@@ -12,6 +12,11 @@ interface Props extends PropsWithChildren {
 /** The frame of any form control: its label above, and its error or hint below. */
 export function Field({ label, hint, error, counter, children }: Props) {
   const note = error ?? hint
+  // A phone's screen reader does not speak an alert by itself.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`)
+  }, [label, error])
+
   return (
     <View>
       <Text variant="smallStrong" className="pb-1.5">

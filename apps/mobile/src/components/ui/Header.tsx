@@ -7,7 +7,7 @@ import { StatusStrip } from '../outbox/StatusStrip'
 export const Header = ({ children }: PropsWithChildren) => (
   <>
     <View
-      className="border-b border-hairline bg-card"
+      className="border-b border-divider bg-card"
       style={{ paddingTop: useSafeAreaInsets().top }}
     >
       <View className="min-h-14 flex-row items-center px-1">{children}</View>

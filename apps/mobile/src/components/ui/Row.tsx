@@ -46,10 +46,7 @@ export function Row({ label, detail, icon, end, isDestructive, onPress }: Props)
 export const RowGroup = ({ children }: PropsWithChildren) => (
   <Card>
     <View className="-mt-px">
-      {Children.map(
-        children,
-        row => row && <View className="border-t border-hairline">{row}</View>
-      )}
+      {Children.map(children, row => row && <View className="border-t border-divider">{row}</View>)}
     </View>
   </Card>
 )

@@ -37,7 +37,7 @@ export function Screen({ title, actions, footer, scrolls, isTask, children }: Pr
 
   const bar = footer ? (
     <View
-      className="border-t border-hairline bg-card px-4 pt-3"
+      className="border-t border-divider bg-card px-4 pt-3"
       style={{ paddingBottom: bottom + 12 }}
     >
       {footer}

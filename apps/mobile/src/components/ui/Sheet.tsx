@@ -9,16 +9,12 @@ import { createContext, useEffect, useRef, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { create } from 'zustand'
 import { useDevice } from '../../device/device'
+import { useOpenSheets } from '../../store/overlays'
 import { motion } from '../../theme/tokens'
 import { Text } from './Text'
 
 export const InsideSheet = createContext(false)
-
-const useOpenSheets = create(() => 0)
-
-export const useIsSheetOpen = () => useOpenSheets(count => count > 0)
 
 // The library's own three parts are read aloud in English, whatever the language.
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -55,9 +51,11 @@ export function Sheet({ title, onClose, children }: Props) {
   useEffect(() => {
     Keyboard.dismiss()
     modal.current?.present()
-    useOpenSheets.setState(count => count + 1)
-    return () => useOpenSheets.setState(count => count - 1)
   }, [])
+  useEffect(() => {
+    useOpenSheets.setState(sheets => [...sheets, onClose], true)
+    return () => useOpenSheets.setState(sheets => sheets.filter(each => each !== onClose), true)
+  }, [onClose])
   useEffect(() => interceptBack(onClose), [interceptBack, onClose])
 
   return (

@@ -15,7 +15,8 @@ export function SwitchRow({ isOn, onChange, ...row }: Props) {
       {...row}
       end={
         <Switch
-          aria-label={row.label}
+          // A phone's Switch ignores `aria-label`.
+          accessibilityLabel={row.label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.outline }}

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx'
 import { Text as NativeText, type TextProps } from 'react-native'
 import { useColors } from '../../hooks/use-theme'
-import type { ColorRole } from '../../theme/tokens'
+import { MAX_TEXT_SCALE, type ColorRole } from '../../theme/tokens'
 
 const variants = {
   hero: 'font-heavy text-hero',
@@ -25,6 +25,7 @@ interface Props extends Omit<TextProps, 'style'> {
 
 export const Text = ({ variant = 'body', color = 'ink', className, ...props }: Props) => (
   <NativeText
+    maxFontSizeMultiplier={MAX_TEXT_SCALE}
     className={clsx(variants[variant], className)}
     style={{ color: useColors()[color] }}
     {...props}

@@ -14,7 +14,6 @@ import { randomUUID } from 'expo-crypto'
 import Lock from 'lucide-react-native/icons/lock'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { z } from 'zod'
 import { PhotosField } from '../../components/photos/PhotosField'
 import { PinField } from '../../components/places/PinField'
@@ -88,14 +87,9 @@ export function ReportSightingScreen({ route }: StaticScreenProps<{ id: string }
       <Notice icon={Lock} text={t('sightings.intro')} />
       {/* Never filled in unasked: the pin is exact, and the sender may be back at home by now. */}
       <PinField control={control} name="pin" label={t('sightings.where')} near={listing} />
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow basis-40">
-          <DateField control={control} name="day" label={t('sightings.day')} max={today()} />
-        </View>
-        <View className="grow basis-28">
-          <TimeField control={control} name="time" label={t('sightings.time')} />
-        </View>
-      </View>
+      {/* One under the other: on iOS each opens a picker as wide as the screen. */}
+      <DateField control={control} name="day" label={t('sightings.day')} max={today()} />
+      <TimeField control={control} name="time" label={t('sightings.time')} />
       <TextField
         control={control}
         name="note"

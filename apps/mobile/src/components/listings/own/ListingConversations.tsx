@@ -10,7 +10,7 @@ export function ListingConversations({ listingId }: { listingId: string }) {
   const list = useListingConversations(listingId)
   const hasNone = list.isLoaded && list.items.length === 0
   return (
-    <View className="border-t border-hairline bg-tint/50 px-2">
+    <View className="border-t border-divider bg-tint/50 px-2">
       <Text variant="captionStrong" color="muted" className="px-1 py-2">
         {t(hasNone ? 'myListings.noConversations' : 'myListings.conversations')}
       </Text>
