@@ -17,6 +17,8 @@ export interface Queries {
   run(query: Sql): Promise<number>
   /** Tells this server's listeners of a write: at once, or if and when the transaction commits. */
   announce: Announce
+  /** Where these queries run, for a library that must run its own SQL in the same place. */
+  client: pg.Pool | pg.PoolClient
 }
 
 export interface Database extends Queries {
@@ -63,6 +65,7 @@ function queriesOn(
     },
     run: async query => (await execute(query)).rowCount ?? 0,
     announce,
+    client,
   }
 }
 

@@ -12,6 +12,7 @@ import { mailUnreadMessages, sweepUnreadMessages } from '../services/messages/un
 import { clearExpiredChallenges } from '../services/passkeys/ceremony'
 import { removePhotoFiles } from '../services/photos/files'
 import { clearAbandonedUploads } from '../services/photos/uploads'
+import { clearExpiredLimits } from '../services/rate-limits'
 import { clearCasesOfFormerMembers } from '../services/reports/departures'
 import { mailUrgentCase } from '../services/reports/urgent-cases'
 
@@ -32,6 +33,7 @@ export const createTasks = (parts: Parts): Tasks => ({
   async clearExpired() {
     await clearExpiredCodes(parts.db)
     await clearExpiredChallenges(parts.db)
+    await clearExpiredLimits(parts.db)
     await clearAbandonedUploads(parts.db)
     await clearCasesOfFormerMembers(parts.db)
     await eraseDeletedMessages(parts.db)

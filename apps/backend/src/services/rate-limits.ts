@@ -1,6 +1,7 @@
 import { ApiError } from '@whiskerhood/shared'
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
-import type { Database } from '../db/database'
+import sql from 'sql-template-tag'
+import type { Queries } from '../db/database'
 import type { Settings } from '../settings'
 import { keyedHash } from './keyed-hash'
 
@@ -31,39 +32,41 @@ type AbuseLimit = keyof typeof abuseLimits
 type Limit = keyof typeof floodLimits | AbuseLimit
 
 export interface RateLimits {
-  /** Counts one use by `key`, and rejects with `rate_limited` past the limit. */
-  spend(limit: Limit, key: string): Promise<void>
+  /**
+   * Counts one use by `key`, and rejects with `rate_limited` past the limit. A use that is spent in
+   * a transaction counts only if that commits.
+   */
+  spend(limit: Limit, key: string, tx?: Queries): Promise<void>
   /** Gives back a use that turned out to be harmless. */
   refund(limit: AbuseLimit, key: string): Promise<void>
-  /** Spends one use on `make`, and gives it back if that fails or makes nothing. */
-  spendOn<Made>(limit: AbuseLimit, key: string, make: () => Promise<Made>): Promise<Made>
 }
 
 const isAbuseLimit = (limit: Limit): limit is AbuseLimit => limit in abuseLimits
 
-export function createRateLimits(db: Database, settings: Settings): RateLimits {
-  const limiters: Partial<Record<Limit, RateLimiterMemory | RateLimiterPostgres>> = {}
+export function createRateLimits(db: Queries, settings: Settings): RateLimits {
+  const inMemory: Partial<Record<Limit, RateLimiterMemory>> = {}
 
-  const limiterOf = (limit: Limit) =>
-    (limiters[limit] ??= isAbuseLimit(limit)
+  const limiterOf = (limit: Limit, { client }: Queries) =>
+    isAbuseLimit(limit)
       ? new RateLimiterPostgres({
           ...abuseLimits[limit],
           keyPrefix: limit,
-          storeClient: db.pool,
-          storeType: 'pool',
+          storeClient: client,
+          storeType: 'client',
           tableName: 'rate_limits',
           tableCreated: true,
+          clearExpiredByTimeout: false,
         })
-      : new RateLimiterMemory(floodLimits[limit]))
+      : (inMemory[limit] ??= new RateLimiterMemory(floodLimits[limit]))
 
   /** Keys are e-mail and network addresses, which the table has no need to know. */
   const storedKey = (limit: Limit, key: string) =>
     isAbuseLimit(limit) ? keyedHash(settings, limit, key).toString('base64url') : key
 
   return {
-    async spend(limit, key) {
+    async spend(limit, key, tx = db) {
       try {
-        await limiterOf(limit).consume(storedKey(limit, key))
+        await limiterOf(limit, tx).consume(storedKey(limit, key))
       } catch (cause) {
         if (!(cause instanceof RateLimiterRes)) throw new ApiError('unavailable', { cause })
         const retryAfterSeconds = Math.max(1, Math.ceil(cause.msBeforeNext / 1000))
@@ -71,17 +74,11 @@ export function createRateLimits(db: Database, settings: Settings): RateLimits {
       }
     },
     async refund(limit, key) {
-      await limiterOf(limit).reward(storedKey(limit, key))
-    },
-    async spendOn(limit, key, make) {
-      await this.spend(limit, key)
-      let made
-      try {
-        made = await make()
-      } finally {
-        if (!made) await this.refund(limit, key)
-      }
-      return made
+      await limiterOf(limit, db).reward(storedKey(limit, key))
     },
   }
+}
+
+export async function clearExpiredLimits(db: Queries): Promise<void> {
+  await db.run(sql`DELETE FROM rate_limits WHERE expire < ${Date.now()}`)
 }

@@ -38,13 +38,12 @@ export function createListing(
   const { id, kind } = input
   const limit = kind === 'adoption' ? 'adoptionListings' : 'mailedListings'
 
-  /** Only a listing that is really published counts towards the limit. */
-  async function insert() {
-    if (await db.run(sql`SELECT FROM listings WHERE id = ${id}`)) return undefined
-    return limits.spendOn(limit, authorId, () =>
-      db.transaction(tx => insertListing(tx, authorId, input))
-    )
-  }
+  const insert = () =>
+    db.transaction(async tx => {
+      const listing = await insertListing(tx, authorId, input)
+      if (listing) await limits.spend(limit, authorId, tx)
+      return listing
+    })
 
   const read = () => getListing(db, authorId, id)
   return createOnce(db, { table: 'listings', id, authorId, insert, read })

@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode, type Input, type Message } from '@whiskerhood/shared'
 import pg from 'pg'
 import sql from 'sql-template-tag'
-import type { Database, Queries } from '../../db/database'
+import type { Queries } from '../../db/database'
 import type { Parts } from '../../parts'
 import { attachableListing, isAboutLostCat } from '../listings/in-messages'
 import { setPhotos } from '../photos/attachments'
@@ -38,16 +38,45 @@ const append = (db: Queries, senderId: string, { id, recipientId, text, listingI
 const getMessage = (db: Queries, senderId: string, id: string) =>
   db.one<Message>(sql`SELECT ${messageColumns(senderId)} FROM messages m WHERE m.id = ${id}`)
 
-function store(db: Database, senderId: string, draft: Draft): Promise<Message | undefined> {
+async function appendWithPhoto(tx: Queries, senderId: string, draft: Draft) {
   const { id, recipientId, photoId } = draft
-  if (!photoId) return append(db, senderId, draft)
-  return db.transaction(async tx => {
-    if (!(await append(tx, senderId, draft))) return undefined
-    const subject = { table: 'messages', id, authorId: senderId, readers: [senderId, recipientId] }
-    await setPhotos(tx, subject, [{ id: photoId }])
-    return getMessage(tx, senderId, id)
-  })
+  const message = await append(tx, senderId, draft)
+  if (!message || !photoId) return message
+  const subject = { table: 'messages', id, authorId: senderId, readers: [senderId, recipientId] }
+  await setPhotos(tx, subject, [{ id: photoId }])
+  return getMessage(tx, senderId, id)
 }
+
+/** False if the two have a conversation already. */
+async function startConversation(tx: Queries, starterId: string, inviteeId: string) {
+  const { isReachable } = await tx.one<{ isReachable: boolean }>(sql`
+    SELECT ${memberVisibleTo(starterId, 'id')} AS "isReachable"
+    FROM members WHERE id = ${inviteeId} AND deleted_at IS NULL`)
+  if (!isReachable) throw new ApiError('blocked')
+
+  const sides = await tx.run(sql`
+    WITH c AS (
+      INSERT INTO conversations (starter_id, invitee_id) VALUES (${starterId}, ${inviteeId})
+      ON CONFLICT DO NOTHING RETURNING *
+    )
+    INSERT INTO conversation_members (conversation_id, member_id, other_id)
+    SELECT id, starter_id, invitee_id FROM c UNION ALL SELECT id, invitee_id, starter_id FROM c`)
+  return sides > 0
+}
+
+type Store = (parts: Parts, senderId: string, draft: Draft) => Promise<Message | undefined>
+
+const storeNext: Store = ({ db }, senderId, draft) =>
+  draft.photoId
+    ? db.transaction(tx => appendWithPhoto(tx, senderId, draft))
+    : append(db, senderId, draft)
+
+const storeFirst: Store = ({ db, limits }, senderId, draft) =>
+  db.transaction(async tx => {
+    const isNew = await startConversation(tx, senderId, draft.recipientId)
+    if (isNew) await limits.spend('newConversations', senderId, tx)
+    return appendWithPhoto(tx, senderId, draft)
+  })
 
 /** Of two copies sent at once, the second must fail whole: ON CONFLICT would use up a number. */
 function ignoreSecondCopy(error: unknown): undefined {
@@ -55,35 +84,19 @@ function ignoreSecondCopy(error: unknown): undefined {
 }
 
 /** Answers `not_found` if the two have no conversation that takes sends. */
-const deliverOnce = ({ db, sockets }: Parts, senderId: string, draft: Draft) =>
-  createOnce(db, {
+const deliverOnce = (store: Store, parts: Parts, senderId: string, draft: Draft) =>
+  createOnce(parts.db, {
     table: 'messages',
     id: draft.id,
     authorId: senderId,
     authorColumn: 'sender_id',
     async insert() {
-      const message = await store(db, senderId, draft).catch(ignoreSecondCopy)
-      if (message) sockets.emit([senderId, draft.recipientId], 'message:new', message)
+      const message = await store(parts, senderId, draft).catch(ignoreSecondCopy)
+      if (message) parts.sockets.emit([senderId, draft.recipientId], 'message:new', message)
       return message
     },
-    read: () => getMessage(db, senderId, draft.id),
+    read: () => getMessage(parts.db, senderId, draft.id),
   })
-
-async function startConversation({ db, limits }: Parts, starterId: string, inviteeId: string) {
-  const { isReachable } = await db.one<{ isReachable: boolean }>(sql`
-    SELECT ${memberVisibleTo(starterId, 'id')} AS "isReachable"
-    FROM members WHERE id = ${inviteeId} AND deleted_at IS NULL`)
-  if (!isReachable) throw new ApiError('blocked')
-
-  await limits.spend('newConversations', starterId)
-  await db.run(sql`
-    WITH c AS (
-      INSERT INTO conversations (starter_id, invitee_id) VALUES (${starterId}, ${inviteeId})
-      ON CONFLICT DO NOTHING RETURNING *
-    )
-    INSERT INTO conversation_members (conversation_id, member_id, other_id)
-    SELECT id, starter_id, invitee_id FROM c UNION ALL SELECT id, invitee_id, starter_id FROM c`)
-}
 
 /** The one way to send, over the socket and over HTTP alike. */
 export async function sendMessage(parts: Parts, senderId: string, draft: Draft): Promise<Message> {
@@ -91,10 +104,9 @@ export async function sendMessage(parts: Parts, senderId: string, draft: Draft):
     throw new ApiError('invalid_input', { message: 'You cannot message yourself.' })
   }
   try {
-    return await deliverOnce(parts, senderId, draft)
+    return await deliverOnce(storeNext, parts, senderId, draft)
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error
-    await startConversation(parts, senderId, draft.recipientId)
-    return deliverOnce(parts, senderId, draft)
+    return deliverOnce(storeFirst, parts, senderId, draft)
   }
 }

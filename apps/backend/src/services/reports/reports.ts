@@ -67,12 +67,11 @@ async function insertWithSnapshot(
   if (!inserted) throw new ApiError('id_taken')
 }
 
-export async function createReport(
+export function createReport(
   { db, limits }: Parts,
   reporterId: string,
   input: NewReport
 ): Promise<Report> {
-  await limits.spend('reportsFromMember', reporterId)
   return db.transaction(async tx => {
     const item = await lockItem(tx, reporterId, input)
     const earlier = await tx.first<Report>(ownReport(reporterId, input.id))
@@ -85,6 +84,7 @@ export async function createReport(
     const reportCase = await openCase(tx, input, item)
     await insertWithSnapshot(tx, { ...input, reporterId, caseId: reportCase.id, text: item.text })
     await hideIfReportedEnough(tx, reportCase)
+    await limits.spend('reportsFromMember', reporterId, tx)
     return tx.one<Report>(ownReport(reporterId, input.id))
   })
 }

@@ -1,7 +1,7 @@
 import { ApiError, type PhotoReference, type Point, type Sighting } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
-import type { Settings } from '../../settings'
+import type { Parts } from '../../parts'
 import { raiseAlert } from '../alerts/raise'
 import { keyedHash } from '../keyed-hash'
 import { setPhotos } from '../photos/attachments'
@@ -35,7 +35,7 @@ async function admitSender(tx: Queries, listingId: string, address: string, key:
 /** Stores a sighting and alerts the listing's author. False if its id is already there. */
 export async function recordSighting(
   tx: Queries,
-  settings: Settings,
+  { limits, settings }: Parts,
   { source, address }: Sender,
   { id, listingId, seenAt, lat, lng, place, note, phone, email, photos }: Report
 ): Promise<boolean> {
@@ -61,6 +61,7 @@ export async function recordSighting(
     subjectId: id,
     actorId: authorId ?? undefined,
   })
+  await limits.spend('sightings', address, tx)
   return true
 }
 

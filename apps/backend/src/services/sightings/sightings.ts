@@ -23,21 +23,22 @@ export async function listSightings(
 }
 
 export function createSighting(
-  { db, limits, settings }: Parts,
+  parts: Parts,
   authorId: string,
   input: Input<'createSighting'>
 ): Promise<Sighting> {
+  const { db } = parts
   const { id } = input
   const read = () =>
     db.one<Sighting>(sql`
       SELECT ${sightingColumns(authorId)} ${sightingsFor(authorId)} AND s.id = ${id}`)
 
   async function insert() {
-    // A repeat succeeds even once the listing has ended or the limit is used up.
+    // A repeat succeeds even once the listing has ended.
     if (await isRecorded(db, id)) return undefined
     const { email: address } = await getMe(db, authorId)
-    const isNew = await limits.spendOn('sightings', address, () =>
-      db.transaction(tx => recordSighting(tx, settings, { source: 'app', address }, input))
+    const isNew = await db.transaction(tx =>
+      recordSighting(tx, parts, { source: 'app', address }, input)
     )
     return isNew ? read() : undefined
   }

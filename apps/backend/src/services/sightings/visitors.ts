@@ -57,10 +57,8 @@ export async function confirmVisitorReport(
     photos: photoId ? [{ id: photoId }] : [],
   }
   try {
-    await parts.limits.spendOn('sightings', email, () =>
-      redeemCode(parts, { purpose: 'sighting', email, client, code }, tx =>
-        recordSighting(tx, parts.settings, { source: 'page', address: email }, report)
-      )
+    await redeemCode(parts, { purpose: 'sighting', email, client, code }, tx =>
+      recordSighting(tx, parts, { source: 'page', address: email }, report)
     )
   } catch (error) {
     // A second tap on the button finds the code used up by the first.
