@@ -90,3 +90,12 @@ it.each([
   await expect.poll(() => maya.line.connected).toBe(false)
   expect(await tom.line.emitWithAck('message:send', messageTo(maya))).toHaveProperty('message')
 })
+
+it('numbers messages in the order of their sending, even if none waits for its answer', async () => {
+  const [maya, tom] = await connectedPair()
+  const numbers = Array.from({ length: 40 }, (_, index) => index + 1)
+  const replies = await Promise.all(
+    numbers.map(() => maya.line.emitWithAck('message:send', messageTo(tom)))
+  )
+  expect(replies.map(({ message }) => message?.seq)).toEqual(numbers)
+})

@@ -1,4 +1,5 @@
 import { ApiError, clientEvents, parseInput, type ClientEventName } from '@whiskerhood/shared'
+import pLimit from 'p-limit'
 import type { z } from 'zod'
 import type { Parts } from '../parts'
 import { authorize } from '../services/accounts/access'
@@ -17,17 +18,27 @@ const handlers: { [Name in ClientEventName]: Handler<z.output<(typeof clientEven
 
 const isEventName = (name: string): name is ClientEventName => Object.hasOwn(clientEvents, name)
 
-/** Takes an event through the same steps as a write over HTTP, and resolves with its reply. */
-export async function serveEvent(
+async function serveEvent(
   parts: Parts,
   { token, viewer }: SocketCaller,
   name: string,
   payload: unknown
 ): Promise<unknown> {
-  await parts.limits.spend('writes', viewer.id)
   if (!isEventName(name)) throw new ApiError('not_found', { message: 'There is no such event.' })
   // Asked each time, since the socket may have been opened before a suspension.
   authorize(await authenticate(parts.db, token), { access: 'member', method: 'POST' })
   const handler = handlers[name] as Handler<unknown>
   return (await handler(parts, viewer.id, parseInput(clientEvents[name], payload))) ?? {}
+}
+
+/**
+ * Takes a socket's events through the same steps as a write over HTTP, and resolves with each reply.
+ * They take turns, so that messages sent without waiting keep their order.
+ */
+export function createEventServer(parts: Parts, caller: SocketCaller) {
+  const inTurn = pLimit(1)
+  return async (name: string, payload: unknown): Promise<unknown> => {
+    await parts.limits.spend('writes', caller.viewer.id)
+    return inTurn(serveEvent, parts, caller, name, payload)
+  }
 }

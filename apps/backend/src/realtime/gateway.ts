@@ -6,7 +6,7 @@ import type { Parts } from '../parts'
 import { authenticate } from '../services/accounts/sessions'
 import { deliverAlerts } from './alert-delivery'
 import { joinCluster } from './cluster'
-import { serveEvent } from './events'
+import { createEventServer } from './events'
 import { roomsOf, type SocketCaller } from './sockets'
 
 function refusalOf({ log }: Parts, thrown: unknown): ErrorBody {
@@ -26,9 +26,10 @@ const isAcknowledger = (value: unknown): value is (reply: unknown) => void =>
   typeof value === 'function'
 
 function answerEvents(parts: Parts, socket: Socket, caller: SocketCaller): void {
+  const serve = createEventServer(parts, caller)
   socket.onAny((name: string, ...values: unknown[]) => {
     const acknowledge = values.find(isAcknowledger)
-    serveEvent(parts, caller, name, values[0]).then(acknowledge, (thrown: unknown) => {
+    serve(name, values[0]).then(acknowledge, (thrown: unknown) => {
       const error = refusalOf(parts, thrown)
       if (acknowledge) acknowledge({ error })
       else socket.emit('refused', error)
