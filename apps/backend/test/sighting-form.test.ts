@@ -105,3 +105,11 @@ it('never names a member who uses the form, and holds them to blocks and suspens
   await server.query(`UPDATE members SET status = 'suspended' WHERE id = $1`, priya.id)
   for (const { email } of [tom, priya]) expect((await visit({ email }).report()).status).toBe(403)
 })
+
+it.each(['id[a]', 'photoId[a]', 'extra[a]', 'extra[900000000]'])(
+  'reads no structure into the field name %s',
+  async name => {
+    const { visit } = await search()
+    expect((await visit({ [name]: 'x' }).sendDetails()).status).toBeLessThan(500)
+  }
+)

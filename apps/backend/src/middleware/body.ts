@@ -29,7 +29,13 @@ export async function readFormBody(request: Request, response: Response): Promis
 
 const multipart = multer({
   dest: tmpdir(),
-  limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 20, fieldSize: MAX_JSON_BYTES / 4 },
+  limits: {
+    fileSize: MAX_FILE_BYTES,
+    files: 1,
+    fields: 20,
+    fieldSize: MAX_JSON_BYTES / 4,
+    fieldNestingDepth: 0,
+  },
 })
 
 function toRefusal(error: unknown): unknown {
