@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { addComment, addPost, idsOf, outcomeOf } from './support/calls'
 import { report, reportByAll } from './support/reports'
+import { untilOneWaitsForLock } from './support/locks'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
@@ -82,9 +83,7 @@ it.each([
   await slow.query('BEGIN')
   await slow.query(`INSERT INTO ${table} VALUES ($1, $2)`, [ana.id, ben.id])
   const racing = ben.api[call]({ id: ana.id })
-  const waiting = `SELECT FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'`
-  await expect.poll(() => server.query(waiting), { timeout: 10_000 }).toHaveLength(1)
+  await untilOneWaitsForLock(server)
   await slow.query('COMMIT')
   slow.release()
   await racing

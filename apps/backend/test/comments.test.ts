@@ -68,3 +68,14 @@ it("lets a post's author remove a comment but not reword it", async () => {
 it('refuses a comment on a post that is not there', async () => {
   expect(await outcomeOf(addComment(tom, randomUUID()))).toBe('404 not_found')
 })
+
+it('lets a blocked member delete their comment, but not reword it unseen', async () => {
+  const ben = await server.member()
+  const { id: postId } = await addPost(maya)
+  const { id, text } = await addComment(ben, postId)
+  await maya.api.blockMember({ id: ben.id })
+
+  expect(await outcomeOf(ben.api.editComment({ id, text: 'An insult' }))).toBe('404 not_found')
+  expect((await guest.listComments({ postId })).items).toMatchObject([{ text }])
+  expect(await outcomeOf(ben.api.deleteComment({ id }))).toBe('ok')
+})

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { postSchema } from '@whiskerhood/shared'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished } from 'vitest'
 import { addComment, addPhoto, addPost, idsOf, outcomeOf, readAllPages } from './support/calls'
+import { untilOneWaitsForLock } from './support/locks'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
@@ -91,4 +92,19 @@ describe('likes', () => {
     const likers = await readAllPages(cursor => maya.api.listLikes({ id, cursor, limit: 3 }))
     expect(idsOf(likers).sort()).toEqual(idsOf({ items: fans.slice(1) }).sort())
   })
+})
+
+it('deletes a post while a like is being taken back', async () => {
+  const { id } = await addPost(maya)
+  await tom.api.likePost({ id })
+  const unliking = await server.parts.db.pool.connect()
+  onTestFinished(() => unliking.release(true))
+  await unliking.query('BEGIN')
+  await unliking.query('SELECT FROM likes WHERE post_id = $1 FOR UPDATE', [id])
+
+  const deleting = outcomeOf(maya.api.deletePost({ id }))
+  await untilOneWaitsForLock(server)
+  await unliking.query('DELETE FROM likes WHERE post_id = $1', [id])
+  await unliking.query('COMMIT')
+  expect(await deleting).toBe('ok')
 })

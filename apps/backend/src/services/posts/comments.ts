@@ -78,6 +78,10 @@ export const createComment = (db: Queries, authorId: string, input: Input<'creat
   })
 
 export async function editComment(db: Queries, memberId: string, input: Input<'editComment'>) {
+  // Across a block, the post's author could neither see the new words nor remove them.
+  await db.one(sql`
+    SELECT FROM comments c JOIN posts p ON p.id = c.post_id
+    WHERE c.id = ${input.id} AND ${visibleTo(memberId, 'p')}`)
   await editText(db, memberId, 'comments', input)
   return getComment(db, memberId, input.id)
 }

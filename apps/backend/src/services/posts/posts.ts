@@ -45,15 +45,16 @@ export async function editPost(db: Queries, memberId: string, input: Input<'edit
   return getPost(db, memberId, input.id)
 }
 
-export async function deletePost(db: Database, memberId: string, id: string): Promise<void> {
+/**
+ * Not one transaction: a like or a comment locks its own row and then the post's count, so holding
+ * the post while waiting for them would deadlock. A repeat finishes a deletion that was cut short.
+ */
+export async function deletePost(db: Queries, memberId: string, id: string): Promise<void> {
   await requireAuthor(db, memberId, 'posts', id)
-  await db.transaction(async tx => {
-    await tx.run(sql`
-      UPDATE posts SET text = '', like_count = 0, comment_count = 0, deleted_at = now()
-      WHERE id = ${id} AND deleted_at IS NULL`)
-    await tx.run(sql`
-      UPDATE comments SET text = '', deleted_at = now()
-      WHERE post_id = ${id} AND deleted_at IS NULL`)
-    await tx.run(sql`DELETE FROM likes WHERE post_id = ${id}`)
-  })
+  await db.run(sql`
+    UPDATE posts SET text = '', like_count = 0, comment_count = 0, deleted_at = now()
+    WHERE id = ${id} AND deleted_at IS NULL`)
+  await db.run(sql`
+    UPDATE comments SET text = '', deleted_at = now() WHERE post_id = ${id} AND deleted_at IS NULL`)
+  await db.run(sql`DELETE FROM likes WHERE post_id = ${id}`)
 }
