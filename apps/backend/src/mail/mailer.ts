@@ -1,3 +1,5 @@
+import { hasErrorCode } from '@whiskerhood/shared'
+
 export interface Mail {
   to: string
   subject: string
@@ -9,4 +11,9 @@ export interface Mail {
 export interface Mailer {
   /** Resolves once the mail is accepted; rejects with `address_refused` or `mail_unavailable`. */
   send(mail: Mail): Promise<void>
+}
+
+/** For the `catch` of a notice: no later try would reach a mailbox that is closed. */
+export function allowClosedMailbox(error: unknown): void {
+  if (!hasErrorCode(error, 'address_refused')) throw error
 }

@@ -1,13 +1,8 @@
-import {
-  ApiError,
-  CODE_LIFETIME_MINUTES,
-  hasErrorCode,
-  type Input,
-  type Me,
-} from '@whiskerhood/shared'
+import { ApiError, CODE_LIFETIME_MINUTES, type Input, type Me } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { emailChangedMail } from '../../mail/account-mail'
+import { allowClosedMailbox } from '../../mail/mailer'
 import type { Parts } from '../../parts'
 import { mailCode, redeemCode } from './codes'
 import { getMe } from './me'
@@ -55,9 +50,7 @@ export async function changeEmail(
 
     // Sent before the commit, so that no change goes untold. A closed mailbox is no obstacle.
     const notice = emailChangedMail[me.language](email, settings.contactEmail)
-    await mailer.send({ to: me.email, ...notice }).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'address_refused')) throw error
-    })
+    await mailer.send({ to: me.email, ...notice }).catch(allowClosedMailbox)
     return { ...me, email }
   })
 }

@@ -1,6 +1,7 @@
-import { hasErrorCode, type AlertToggle, type Language } from '@whiskerhood/shared'
+import type { AlertToggle, Language } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import { alertMail, type AlertMailContent } from '../../mail/alert-mail'
+import { allowClosedMailbox } from '../../mail/mailer'
 import type { Parts } from '../../parts'
 import { hasToggleOn } from './toggles'
 import { unsubscribeUrl } from './unsubscribe'
@@ -10,7 +11,7 @@ import { unsubscribeUrl } from './unsubscribe'
  * It rejects only when another try might succeed.
  */
 export async function mailMember(
-  { db, log, mailer, settings }: Pick<Parts, 'db' | 'log' | 'mailer' | 'settings'>,
+  { db, mailer, settings }: Pick<Parts, 'db' | 'mailer' | 'settings'>,
   memberId: string,
   toggle: AlertToggle,
   write: (language: Language) => AlertMailContent
@@ -26,10 +27,5 @@ export async function mailMember(
     publicUrl: settings.publicUrl,
     unsubscribeUrl: unsubscribeUrl(settings, { memberId, toggle }),
   })
-  try {
-    await mailer.send({ to: member.email, ...mail })
-  } catch (err) {
-    if (!hasErrorCode(err, 'address_refused')) throw err
-    log.warn({ err }, 'alert mail refused')
-  }
+  await mailer.send({ to: member.email, ...mail }).catch(allowClosedMailbox)
 }

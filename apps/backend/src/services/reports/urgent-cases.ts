@@ -2,6 +2,7 @@ import type { Language } from '@whiskerhood/shared'
 import sql, { raw } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { addJob, type JobPayloads } from '../../db/job-queue'
+import { allowClosedMailbox } from '../../mail/mailer'
 import { urgentCaseMail } from '../../mail/urgent-case-mail'
 import type { Parts } from '../../parts'
 import type { ReportTarget } from './targets'
@@ -33,5 +34,7 @@ export async function mailUrgentCase(
   const moderator = await db.first<{ email: string; language: Language }>(sql`
     SELECT m.email, m.language FROM members m, report_cases c
     WHERE m.id = ${moderatorId} AND ${isServingModerator} AND c.id = ${caseId} AND c.urgent`)
-  if (moderator) await mailer.send({ to: moderator.email, ...urgentCaseMail[moderator.language] })
+  if (!moderator) return
+  const mail = { to: moderator.email, ...urgentCaseMail[moderator.language] }
+  await mailer.send(mail).catch(allowClosedMailbox)
 }
