@@ -30,10 +30,7 @@ export interface Paging<Row> {
   toPage(rows: Row[]): Page<Row>
 }
 
-/** PostgreSQL has no year zero. */
-export const cursorInstant = instantField.regex(/^[1-9]/)
-
-const timeAndId = z.tuple([cursorInstant, idField])
+const timeAndId = z.tuple([instantField, idField])
 
 const byTime =
   (direction: 'ASC' | 'DESC') =>

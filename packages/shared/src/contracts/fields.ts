@@ -5,7 +5,11 @@ import { explain, requiredExplanation } from './validation'
 
 export const idField = z.guid().toLowerCase()
 
-export const instantField = z.iso.datetime()
+/** PostgreSQL reads neither a year zero nor a very long fraction of a second. */
+export const instantField = z.iso
+  .datetime()
+  .regex(/^[1-9]/)
+  .max(30)
 
 export const languageField = z.enum(languages)
 

@@ -52,7 +52,7 @@ export const sightingEndpoints = {
     input: pointInput.extend({
       listingId: idField,
       id: idField,
-      seenAt: instantField.regex(/^[1-9]/),
+      seenAt: instantField,
       note: sightingNoteField,
       photos: photosField({ max: 1 }).default([]),
     }),

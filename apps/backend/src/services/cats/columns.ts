@@ -1,8 +1,8 @@
 import sql, { type Sql } from 'sql-template-tag'
+import { jsonInstant } from '../../db/instants'
 import { photosOf } from '../photos/columns'
 
-/** Written out, since inside JSON PostgreSQL would end it with an offset in place of the Z. */
-const createdAt = sql`to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"`
+const createdAt = sql`${jsonInstant('created_at')} AS "createdAt"`
 
 /** The select list of a `Cat`, for `cats c`. */
 export const catColumns = sql`'cat' AS kind, c.id, c.name, c.birth_date AS "birthDate",

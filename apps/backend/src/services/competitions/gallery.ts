@@ -1,8 +1,15 @@
-import { idField, type Entry, type Input, type Page, type RankedEntry } from '@whiskerhood/shared'
+import {
+  idField,
+  instantField,
+  type Entry,
+  type Input,
+  type Page,
+  type RankedEntry,
+} from '@whiskerhood/shared'
 import sql, { type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from '../../db/database'
-import { cursorInstant, newestFirst, paging, type Order, type Paging } from '../../db/paging'
+import { newestFirst, paging, type Order, type Paging } from '../../db/paging'
 import { memberSummaryOf } from '../members/summary'
 import { memberVisibleTo } from '../visibility'
 import { entryPhoto, leaderboardOrder, stageOf } from './competitions'
@@ -19,7 +26,7 @@ export const rankedEntries = (competitionId: string | Sql) => sql`
 const leaderFirst: Order<RankedEntry> = {
   columns: ['-e.vote_count', 'e.created_at', 'e.id'],
   direction: 'ASC',
-  keySchema: z.tuple([z.int32(), cursorInstant, idField]),
+  keySchema: z.tuple([z.int32(), instantField, idField]),
   keyOf: entry => [-entry.votes, entry.createdAt, entry.id],
 }
 

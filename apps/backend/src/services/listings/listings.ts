@@ -1,8 +1,14 @@
-import { idField, type Listing, type ListingSummary, type PageInput } from '@whiskerhood/shared'
+import {
+  idField,
+  instantField,
+  type Listing,
+  type ListingSummary,
+  type PageInput,
+} from '@whiskerhood/shared'
 import sql, { type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from '../../db/database'
-import { cursorInstant, paging, type Order } from '../../db/paging'
+import { paging, type Order } from '../../db/paging'
 import { visibleTo, type ViewerId } from '../visibility'
 import { listingColumns, summaryColumns } from './columns'
 
@@ -16,7 +22,7 @@ export const getListing = (db: Queries, viewer: ViewerId, id: string) =>
 const openThenNewest: Order<ListingSummary> = {
   columns: [`(l.status = 'open')::int`, 'l.created_at', 'l.id'],
   direction: 'DESC',
-  keySchema: z.tuple([z.literal([0, 1]), cursorInstant, idField]),
+  keySchema: z.tuple([z.literal([0, 1]), instantField, idField]),
   keyOf: ({ status, createdAt, id }) => [Number(status === 'open'), createdAt, id],
 }
 

@@ -1,15 +1,13 @@
-import sql, { raw, type Sql } from 'sql-template-tag'
+import sql, { type Sql } from 'sql-template-tag'
+import { jsonInstant } from '../../db/instants'
 import { listingCardOf } from '../listings/columns'
 import { photosOf } from '../photos/columns'
 
 const photos = photosOf('messages', 'm.id')
 
-/** Inside a JSON value PostgreSQL would write `+00:00`, where the contract has `Z`. */
-const instant = (column: string) => raw(`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`)
-
 const plainColumns = sql`m.id, m.conversation_id AS "conversationId", m.seq,
-  m.sender_id AS "senderId", m.recipient_id AS "recipientId", ${instant('m.created_at')} AS "sentAt",
-  ${instant('m.read_at')} AS "readAt", ${instant('m.deleted_at')} AS "deletedAt"`
+  m.sender_id AS "senderId", m.recipient_id AS "recipientId", ${jsonInstant('m.created_at')} AS "sentAt",
+  ${jsonInstant('m.read_at')} AS "readAt", ${jsonInstant('m.deleted_at')} AS "deletedAt"`
 
 /** The select list of a `Message` as one of its two members sees it, for `messages m`. */
 export function messageColumns(viewerId: string): Sql {

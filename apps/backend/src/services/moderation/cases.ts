@@ -1,5 +1,6 @@
 import {
   idField,
+  instantField,
   MAX_PAGE_SIZE,
   type PageInput,
   type ReportCase,
@@ -8,7 +9,8 @@ import {
 import sql, { type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from '../../db/database'
-import { cursorInstant, newestFirst, paging, type Order } from '../../db/paging'
+import { jsonInstant } from '../../db/instants'
+import { newestFirst, paging, type Order } from '../../db/paging'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
 import { fromCaseItem } from '../reports/case-item'
@@ -54,7 +56,7 @@ export const listOpenCases = listCases<ReportCaseSummary & { openedAt: string }>
   {
     columns: ['(NOT c.urgent)::int', 'c.opened_at', 'c.id'],
     direction: 'ASC',
-    keySchema: z.tuple([z.literal([0, 1]), cursorInstant, idField]),
+    keySchema: z.tuple([z.literal([0, 1]), instantField, idField]),
     keyOf: ({ urgent, openedAt, id }) => [Number(!urgent), openedAt, id],
   }
 )
@@ -69,8 +71,8 @@ export const getCase = (db: Queries, moderatorId: string, id: string) =>
     SELECT ${summaryColumns}, ${historyOf('c.id')} AS history,
       (SELECT status FROM members WHERE id = c.author_id) AS "authorStatus",
       array_to_json(ARRAY(SELECT row_to_json(report) FROM (
-        SELECT r.id, r.reason, r.note, r.created_at AS "createdAt", ${snapshot} AS snapshot,
-          ${memberSummaryOf('r.reporter_id')} AS reporter
+        SELECT r.id, r.reason, r.note, ${jsonInstant('r.created_at')} AS "createdAt",
+          ${snapshot} AS snapshot, ${memberSummaryOf('r.reporter_id')} AS reporter
         ${openReports} ORDER BY r.created_at, r.id LIMIT ${MAX_PAGE_SIZE}
       ) report)) AS reports
     FROM report_cases c, ${tally}

@@ -1,6 +1,7 @@
 import type { ModerationAction, ModerationLogEntry, PageInput } from '@whiskerhood/shared'
 import sql, { raw, type Sql } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
+import { jsonInstant } from '../../db/instants'
 import { newestFirst, paging } from '../../db/paging'
 import { memberSummaryOf } from '../members/summary'
 
@@ -24,7 +25,8 @@ export async function recordAction(tx: Queries, entry: Action): Promise<void> {
 }
 
 const entries = sql`
-  SELECT l.id, l.action, l.reason, l.subject_name AS "subjectName", l.created_at AS "createdAt",
+  SELECT l.id, l.action, l.reason, l.subject_name AS "subjectName",
+    ${jsonInstant('l.created_at')} AS "createdAt",
     ${memberSummaryOf('l.moderator_id')} AS moderator, ${memberSummaryOf('l.member_id')} AS member
   FROM moderation_log l`
 
