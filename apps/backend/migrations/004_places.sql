@@ -5,7 +5,8 @@ CREATE EXTENSION IF NOT EXISTS cube;
 --   spot cube GENERATED ALWAYS AS (spot_at(lat, lng)) STORED
 -- and a GiST index on that column.
 CREATE FUNCTION spot_at(lat float8, lng float8) RETURNS cube
-LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+-- A restore empties the search path, and would then not find `cube`.
+LANGUAGE plpgsql IMMUTABLE STRICT SET search_path FROM CURRENT AS $$
 DECLARE
   x float8 := 6371 * cosd(lat) * cosd(lng);
   y float8 := 6371 * cosd(lat) * sind(lng);
