@@ -2,6 +2,9 @@ import { jest } from '@jest/globals'
 
 process.env.EXPO_PUBLIC_API_URL = 'https://whiskerhood.test'
 
+// Node, unlike a phone, warns when an AbortSignal has over ten listeners.
+require('node:events').setMaxListeners(50)
+
 // Hermes has none of these.
 for (const name of [
   'PluralRules',
@@ -14,6 +17,7 @@ for (const name of [
   Reflect.deleteProperty(Intl, name)
 }
 
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'))
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 )
@@ -48,14 +52,57 @@ jest.mock('expo-secure-store', () => {
   }
 })
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual<object>('expo-notifications'),
+  setNotificationHandler() {},
   getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  clearLastNotificationResponse() {},
+  getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: async () => ({ granted: true }),
 }))
 jest.mock('expo-crypto', () => require('node:crypto'))
-// The tests build without a key, so they fail if anything mounts a map.
-jest.mock('react-native-maps', () => ({}))
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  registerRootComponent: jest.fn(),
+}))
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///breeds.tflite' }) }),
+  },
+}))
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
+jest.mock('expo-camera', () => {
+  const permission = [{ granted: true }, jest.fn(), jest.fn()]
+  return { CameraView: 'CameraView', useCameraPermissions: () => permission }
+})
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  launchCameraAsync: jest.fn(),
+}))
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  getLinkingURL: jest.fn(),
+}))
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getLastKnownPositionAsync: async () => ({ coords: { latitude: 51.455, longitude: -2.597 } }),
+}))
+// Android's dialog is answered at once, with 1 March 2020.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: {
+    open: (dialog: { onValueChange: (event: object, day: Date) => void }) =>
+      dialog.onValueChange({}, new Date(2020, 2, 1)),
+    dismiss() {},
+  },
+}))
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'MapCircle',
+  Marker: 'MapMarker',
+}))
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }))
 jest.mock('../../../assets/breeds.tflite', () => 1)
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }))
