@@ -11,8 +11,8 @@ const crews = [
 ]
 
 export async function startJobs(parts: Parts): Promise<{ stop(): Promise<void> }> {
-  // Each crew holds one connection for good, to listen on.
-  const pgPool = createPool(parts.settings, parts.log, { max: crews.length + 1 })
+  // For each crew, one connection to listen on and one to take jobs with.
+  const pgPool = createPool(parts.settings, parts.log, { max: crews.length * 2 })
   const tasks = createTasks({ ...parts, db: parts.db.withTimeout(JOB_TIMEOUT_MS) }) as TaskList
 
   const runners = await Promise.all(
