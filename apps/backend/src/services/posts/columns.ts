@@ -25,6 +25,7 @@ export const postColumns = (viewer: ViewerId): Sql => sql`${sameForEveryone},
   ${listingCardOf(viewer, 'p.listing_id')} AS listing,
   ${countVisibleTo(viewer, likes)} AS "likeCount",
   ${countVisibleTo(viewer, comments)} AS "commentCount",
-  (SELECT TRUE FROM likes WHERE post_id = p.id AND member_id = ${viewer}) IS TRUE AS liked,
+  p.like_count > 0
+    AND (SELECT TRUE FROM likes WHERE post_id = p.id AND member_id = ${viewer}) IS TRUE AS liked,
   (SELECT TRUE FROM follows WHERE followee_id = p.author_id AND follower_id = ${viewer}) IS TRUE
     AS "followingAuthor"`

@@ -20,17 +20,21 @@ export function followedPostIds(viewerId: string, page: Paging<Post>): Sql {
     WHERE ${condition} AND ${page.after} AND ${visibleTo(viewerId, 'p')}
     ORDER BY ${page.orderBy} LIMIT ${count})`
 
+  // A full page of authors already gives a page of posts, so no older post can be on it.
+  const mayBeOnPage = sql`p.author_id = a.author_id AND p.created_at >= (
+    SELECT CASE count(*) WHEN ${page.size} THEN min(created_at) ELSE '-infinity' END FROM authors)`
+
   return sql`
     WITH recent AS (
       SELECT p.id FROM ${newest(sql`EXISTS (${followees} OFFSET ${MANY_FOLLOWS})`, RECENT_POSTS)} p
       WHERE (p.author_id IN (${followees})) IS TRUE -- Hashed once, where a join would probe per post.
       LIMIT ${page.size}
     ), authors AS (
-      SELECT p.author_id
+      SELECT p.author_id, p.created_at
       FROM (${followees}) f, LATERAL ${newest(sql`p.author_id = f.followee_id`, raw('1'))} p
       ORDER BY ${page.orderBy} LIMIT ${page.size}
     ), merged AS (
-      SELECT p.id FROM authors a, LATERAL ${newest(sql`p.author_id = a.author_id`, page.size)} p
+      SELECT p.id FROM authors a, LATERAL ${newest(mayBeOnPage, page.size)} p
       ORDER BY ${page.orderBy} LIMIT ${page.size}
     )
     SELECT id FROM recent
