@@ -29,6 +29,18 @@ it('uploads three photos at a time, and a failed one gives up its turn', async (
   expect(await startedCount()).toBe(5)
 })
 
+it('does not send what was discarded while its photo was uploading', async () => {
+  const { photos, picked, uploads } = await pickSix()
+  const send = vi.fn()
+  const sending = photos.withUploads([picked[0]], send)
+  await vi.waitUntil(() => uploads[0])
+  await photos.release([picked[0]])
+  uploads[0].resolve({ id: 'first' })
+
+  await expect(sending).rejects.toThrow()
+  expect(send).not.toHaveBeenCalled()
+})
+
 it('frees the files that no draft or queued write holds', async () => {
   const { photos, picked, files } = await pickSix()
   await photos.releaseAllBut([{ post: { photos: picked.slice(0, 4) } }, { photo: picked[5] }])

@@ -39,6 +39,7 @@ export type LocalPhotos = Awaited<ReturnType<typeof openLocalPhotos>>
 /** Keeps one account's picked photos until the server has acknowledged what they belong to. */
 export async function openLocalPhotos({ shelf, files, api }: Options) {
   const kept = new Map(Object.entries(await shelf.all()))
+  const removed = new Set<string>()
   const inFlight = new Map<string, Promise<string>>()
   const turns: Promise<unknown>[] = []
   const store = createStore<Record<string, UploadState | undefined>>()(() => ({}))
@@ -87,12 +88,19 @@ export async function openLocalPhotos({ shelf, files, api }: Options) {
     return sending
   }
 
-  const uploadAll = (photos: AnyPhoto[]) =>
-    Promise.all(photos.map(async photo => ({ id: await upload(photo), alt: photo.alt })))
+  async function uploadAll(photos: AnyPhoto[]): Promise<PhotoReference[]> {
+    const references = await Promise.all(
+      photos.map(async photo => ({ id: await upload(photo), alt: photo.alt }))
+    )
+    // What was discarded while its photos were on their way must not be sent after all.
+    if (photos.some(({ id }) => removed.has(id))) throw new ApiError('photo_unreadable')
+    return references
+  }
 
   async function remove(names: string[]): Promise<void> {
     for (const name of names) {
       kept.delete(name)
+      removed.add(name)
       files.remove(name)
       await shelf.remove(name)
     }
