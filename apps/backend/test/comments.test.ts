@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
+import { alertTitlesOf } from './support/alerts'
 import { addComment, addPost, idsOf, outcomeOf, readAllPages } from './support/calls'
 import { startTestServer } from './support/server'
 
@@ -50,6 +51,19 @@ it('does not answer a comment of another post', async () => {
   const elsewhere = await addComment(tom, (await addPost(tom)).id)
   const { id } = await addPost(maya)
   expect((await addComment(maya, id, { replyToId: elsewhere.id })).replyTo).toBeNull()
+})
+
+it('does not answer a comment that is deleted, or across a block', async () => {
+  const [ana, ben] = await Promise.all([server.member(), server.member()])
+  const { id: postId } = await addPost(maya)
+  const [deleted, blocked] = [await addComment(ana, postId), await addComment(ben, postId)]
+  await ana.api.deleteComment({ id: deleted.id })
+  await ben.api.blockMember({ id: tom.id })
+
+  for (const { id } of [deleted, blocked]) await addComment(tom, postId, { replyToId: id })
+  const { items } = await guest.listComments({ postId })
+  expect(items.map(comment => comment.replyTo)).toEqual([null, null, null])
+  expect(await alertTitlesOf(ana, 'reply')).toEqual([])
 })
 
 it("lets a post's author remove a comment but not reword it", async () => {

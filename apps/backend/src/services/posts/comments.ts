@@ -55,7 +55,8 @@ async function insertComment(
 ): Promise<Comment | undefined> {
   const inserted = await db.first<Comment & { raised: RaisedAlerts | null }>(sql`
     WITH post AS (${visiblePost(authorId, postId)}), parent AS (
-      SELECT id, author_id FROM comments WHERE id = ${replyToId} AND post_id = ${postId}
+      SELECT id, author_id FROM comments answered WHERE id = ${replyToId} AND post_id = ${postId}
+        AND ${replyToId ? visibleTo(authorId, 'answered') : sql`FALSE`}
     ), c AS (
       INSERT INTO comments (id, post_id, author_id, text, reply_to_id)
       SELECT ${id}, post.id, ${authorId}, ${text}, (SELECT id FROM parent)
