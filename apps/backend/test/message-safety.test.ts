@@ -129,3 +129,12 @@ it('takes a deleted account’s conversations, photos and sockets with it', asyn
     'SELECT FROM messages WHERE sender_id = $1 UNION ALL SELECT FROM photos WHERE id = $2'
   expect(await server.query(left, tom.id, photo.id)).toEqual([])
 })
+
+it('keeps a reported photo from a moderator who is suspended', async () => {
+  const { maya, id, photo } = await pairWithPhotoMessage()
+  const suspended = await server.moderator()
+  await report(maya, 'message', id)
+  expect(await statusOf(photo.url, suspended)).toBe(200)
+  await server.query(`UPDATE members SET status = 'suspended' WHERE id = $1`, suspended.id)
+  expect(await statusOf(photo.url, suspended)).toBe(404)
+})

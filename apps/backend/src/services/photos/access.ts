@@ -14,6 +14,7 @@ export async function requirePhotoAccess(
   viewer: Viewer | null,
   photoId: string
 ): Promise<void> {
+  const moderates = viewer?.role === 'moderator' && viewer.status === 'active'
   await db.one(sql`
     SELECT FROM photos photo
     WHERE photo.id = ${photoId} AND (
@@ -23,5 +24,5 @@ export async function requirePhotoAccess(
         SELECT FROM photo_uses used
         WHERE used.photo_id = photo.id AND (
           (NOT used.hidden AND (used.readers IS NULL OR ${viewer?.id} = ANY (used.readers)))
-          OR (${viewer?.role === 'moderator'} AND (${isUnderReview})))))`)
+          OR (${moderates} AND (${isUnderReview})))))`)
 }
