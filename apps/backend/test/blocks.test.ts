@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { addComment, addPost, idsOf, outcomeOf } from './support/calls'
 import { report, reportByAll } from './support/reports'
-import { untilOneWaitsForLock } from './support/locks'
+import { beginSlowly, untilOneWaitsForLock } from './support/locks'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
@@ -79,13 +79,11 @@ it.each([
   ['follows', 'blockMember'],
 ] as const)('leaves no follow when a row of %s commits during %s', async (table, call) => {
   const [ana, ben] = await threeMembers()
-  const slow = await server.parts.db.pool.connect()
-  await slow.query('BEGIN')
+  const slow = await beginSlowly(server)
   await slow.query(`INSERT INTO ${table} VALUES ($1, $2)`, [ana.id, ben.id])
   const racing = ben.api[call]({ id: ana.id })
   await untilOneWaitsForLock(server)
   await slow.query('COMMIT')
-  slow.release()
   await racing
 
   const follows = 'SELECT FROM follows WHERE $1 IN (follower_id, followee_id)'

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { postSchema } from '@whiskerhood/shared'
-import { describe, expect, it, onTestFinished } from 'vitest'
+import { describe, expect, it } from 'vitest'
 import { addComment, addPhoto, addPost, idsOf, outcomeOf, readAllPages } from './support/calls'
-import { untilOneWaitsForLock } from './support/locks'
+import { beginSlowly, untilOneWaitsForLock } from './support/locks'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
@@ -97,9 +97,7 @@ describe('likes', () => {
 it('deletes a post while a like is being taken back', async () => {
   const { id } = await addPost(maya)
   await tom.api.likePost({ id })
-  const unliking = await server.parts.db.pool.connect()
-  onTestFinished(() => unliking.release(true))
-  await unliking.query('BEGIN')
+  const unliking = await beginSlowly(server)
   await unliking.query('SELECT FROM likes WHERE post_id = $1 FOR UPDATE', [id])
 
   const deleting = outcomeOf(maya.api.deletePost({ id }))
@@ -107,4 +105,15 @@ it('deletes a post while a like is being taken back', async () => {
   await unliking.query('DELETE FROM likes WHERE post_id = $1', [id])
   await unliking.query('COMMIT')
   expect(await deleting).toBe('ok')
+})
+
+it('answers a like with 404 if a purge takes the post first', async () => {
+  const { id } = await addPost(maya)
+  const purging = await beginSlowly(server)
+  await purging.query('DELETE FROM posts WHERE id = $1', [id])
+
+  const liking = outcomeOf(tom.api.likePost({ id }))
+  await untilOneWaitsForLock(server)
+  await purging.query('COMMIT')
+  expect(await liking).toBe('404 not_found')
 })

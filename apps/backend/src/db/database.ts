@@ -43,7 +43,13 @@ function prepared({ text, values }: Sql, timeoutMs?: number) {
 /** SQLSTATE classes that a second try may not meet: connection, deadlock, resources, shutdown. */
 const PASSING_FAULT = /^(08|40|53|57)/
 
+/** The row that a write refers to went between its check and its commit, as in a purge. */
+const FOREIGN_KEY_VIOLATION = '23503'
+
 function rethrow(cause: unknown): never {
+  if (cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION) {
+    throw new ApiError('not_found', { cause })
+  }
   if (cause instanceof pg.DatabaseError && !PASSING_FAULT.test(cause.code ?? '')) throw cause
   throw new ApiError('unavailable', { cause })
 }

@@ -1,5 +1,7 @@
-import type { Actor } from '@whiskerhood/dev-server/actors'
+import { randomUUID } from 'node:crypto'
+import { bearer, connect, type Actor } from '@whiskerhood/dev-server/actors'
 import type { Sandbox } from '@whiskerhood/dev-server/sandbox'
+import { startSession } from '../../src/services/accounts/sessions'
 import { addComment, addPhoto, addPost } from './calls'
 import { addCat, addDailyLog, addVaccination, addWeight } from './cats'
 import {
@@ -81,11 +83,23 @@ function communityThings(caller: Actor, other: Actor) {
   }
 }
 
+/** Much quicker than signing up by mail, which adds up over a scene for every endpoint. */
+async function addModerator({ parts, query, url }: Sandbox): Promise<Actor> {
+  const id = randomUUID()
+  await query(
+    `INSERT INTO members (id, email, display_name, role) VALUES ($1, $2, 'Maya', 'moderator')`,
+    id,
+    `${id}@example.com`
+  )
+  const { token, member } = await startSession(parts.db, id)
+  return { ...member, token, api: connect(url, bearer(token)) }
+}
+
 export type Scene = Awaited<ReturnType<typeof setScene>>
 
 /** A moderator, and one thing of each kind for them to act on, under the name that paths give it. */
 export async function setScene(server: Sandbox, other: Actor) {
-  const caller = await server.moderator()
+  const caller = await addModerator(server)
   const things = {
     ...socialThings(caller, other),
     ...catThings(caller, other),
