@@ -53,6 +53,18 @@ describe.each([
     expect(items).toEqual([{ ...reply, replyTo: null }])
     expect(idsOf(await viewer.api.listLikes({ id }))).toEqual([author.id])
   })
+
+  it('is in neither count of a popular post', async () => {
+    const [viewer, other, author] = await threeMembers()
+    const { id } = await addPost(author)
+    const fans = await Promise.all(Array.from({ length: 12 }, () => server.member()))
+    for (const member of [...fans, other, other]) {
+      await Promise.all([addComment(member, id), member.api.likePost({ id })])
+    }
+    await separate(viewer.id, other.id)
+
+    expect(await viewer.api.getPost({ id })).toMatchObject({ commentCount: 12, likeCount: 12 })
+  })
 })
 
 it('shows a hidden post to its author alone, marked', async () => {

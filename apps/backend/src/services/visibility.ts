@@ -34,6 +34,9 @@ interface Counter {
   member: string
 }
 
+/** Reading this many rows costs less than asking how many members are unseen. */
+const FEW_ROWS = raw('10')
+
 /** A stored count, less the rows of members whom the viewer does not see. */
 export function countVisibleTo(viewer: ViewerId, counter: Counter): Sql {
   const [total, rows, member] = [counter.total, counter.rows, counter.member].map(raw)
@@ -42,7 +45,7 @@ export function countVisibleTo(viewer: ViewerId, counter: Counter): Sql {
   // to the second walk, where it would expect few rows and read them all.
   return sql`${total} - CASE
     WHEN ${total} = 0 THEN 0
-    WHEN ${total} < cardinality(${unseen})
+    WHEN ${total} <= ${FEW_ROWS} OR ${total} < cardinality(${unseen})
       THEN (SELECT count(*) FILTER (WHERE ${member} IN (SELECT unnest(${unseen}))) ${rows})
     ELSE (SELECT count(*) FROM unnest(${unseen}) unseen,
       LATERAL (SELECT ${rows} AND ${member} = unseen OFFSET 0) theirs) END`
