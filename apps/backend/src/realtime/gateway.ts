@@ -58,6 +58,8 @@ export async function startGateway(parts: Parts, server: Server) {
   io.on('connection', socket => {
     void socket.join(roomsOf(socket.data.viewer))
     answerEvents(parts, socket, socket.data)
+    // A sign-out since the admission found no socket to close, so the token is checked once more.
+    authenticate(parts.db, socket.data.token).catch(() => socket.disconnect(true))
   })
   io.attach(server)
 
