@@ -63,7 +63,10 @@ test('an adoption, from the listing to the new home', async ({ server, openApp }
   await expect(article(tom, 'Clover')).toContainText('Adopted')
 })
 
-test("a guest's report survives a restart and is published by signing in", async ({ server, openApp }) => {
+test("a guest's report survives a restart and is published by signing in", async ({
+  server,
+  openApp,
+}) => {
   const maya = await server.member()
   const page = await openApp({ at: '/publish/missing', location: bristol })
   await fillListing(page, 'Slipped out an hour ago.')
@@ -71,20 +74,31 @@ test("a guest's report survives a restart and is published by signing in", async
   await expect(field(page, 'Description')).toHaveValue('Slipped out an hour ago.')
 
   await button(page, 'Sign in and publish').click()
-  const request = page.waitForRequest(sent => sent.method() === 'POST' && sent.url().endsWith('/listings'))
+  const request = page.waitForRequest(
+    sent => sent.method() === 'POST' && sent.url().endsWith('/listings')
+  )
   await enterMailedCode(page, server, maya.email)
   expect((await request).postDataJSON()).toMatchObject(snapToGrid(bristol))
   await expect
     .poll(async () => (await maya.api.listMyListings({})).items)
     .toMatchObject([{ kind: 'missing', areaLabel: 'Bristol', photos: [{}] }])
-  await expect.poll(() => storedData(page)).toEqual({
-    values: expect.not.stringContaining('/drafts/'),
-    photoFiles: 0,
-  })
+  await expect
+    .poll(() => storedData(page))
+    .toEqual({
+      values: expect.not.stringContaining('/drafts/'),
+      photoFiles: 0,
+    })
 })
 
-test('a bad number, day or pin is explained at its field, and the rest kept', async ({ server, openApp }) => {
-  const page = await openApp({ as: await server.member(), at: '/publish/missing', location: 'denied' })
+test('a bad number, day or pin is explained at its field, and the rest kept', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    as: await server.member(),
+    at: '/publish/missing',
+    location: 'denied',
+  })
   await field(page, 'Description').fill('Red collar')
   await option(page, 'Phone').click()
   await field(page, 'Phone number').fill('123456')
@@ -102,7 +116,10 @@ test('a bad number, day or pin is explained at its field, and the rest kept', as
   await expect(page.getByRole('alert')).toHaveCount(3)
 })
 
-test('a listing published offline waits, through a restart, and arrives once', async ({ server, openApp }) => {
+test('a listing published offline waits, through a restart, and arrives once', async ({
+  server,
+  openApp,
+}) => {
   const lucia = await server.member()
   const page = await openApp({ as: lucia, at: '/publish/stray' })
   const goOnline = await goOffline(page, server)
@@ -117,7 +134,10 @@ test('a listing published offline waits, through a restart, and arrives once', a
   expect((await lucia.api.listMyListings({})).items).toMatchObject([{ photos: [{}] }])
 })
 
-test('a listing past the daily limit says so, and goes back to the form whole', async ({ server, openApp }) => {
+test('a listing past the daily limit says so, and goes back to the form whole', async ({
+  server,
+  openApp,
+}) => {
   const lucia = await server.member()
   const photos = [await addPhoto(lucia)]
   for (let count = 0; count < 8; count++) await addListing(lucia, { photos })
@@ -133,7 +153,10 @@ test('a listing past the daily limit says so, and goes back to the form whole', 
   await expect(button(page, 'Mark as found')).toBeVisible()
 })
 
-test('one of My Cats fills in a listing, from its card or from the form', async ({ server, openApp }) => {
+test('one of My Cats fills in a listing, from its card or from the form', async ({
+  server,
+  openApp,
+}) => {
   const maya = await server.member()
   const photo = await addPhoto(maya)
   const cat = await addCat(maya, { name: 'Pepper', sex: 'f', breed: 'Bengal', photoId: photo.id })
@@ -179,7 +202,9 @@ test('an author edits, closes, lists again and deletes', async ({ server, openAp
   await choose('Needs a home', 'Edit')
   await field(page, 'Description').fill('Now house-trained.')
   await button(page, 'Save').click()
-  await expect.poll(onServer).toMatchObject({ description: 'Now house-trained.', areaLabel: 'Southville', ...byPhone })
+  await expect
+    .poll(onServer)
+    .toMatchObject({ description: 'Now house-trained.', areaLabel: 'Southville', ...byPhone })
 
   await choose('Needs a home', 'Close listing')
   await answerDialog(page, 'Close listing')

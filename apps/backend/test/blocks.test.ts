@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { addComment, addPost, idsOf, outcomeOf } from './support/calls'
-import { report, reportByAll } from './support/reports'
 import { beginSlowly, untilOneWaitsForLock } from './support/locks'
+import { report, reportByAll } from './support/reports'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()

@@ -10,8 +10,6 @@ const recordKinds = Object.keys(emptyBook())
 export const queuedChanges = (items: Queued<string, unknown>[]) =>
   items.filter((item): item is Queued<string, Change> => recordKinds.includes(item.kind))
 
-type CatBookStore = ReturnType<typeof openCatBook>
-
 /**
  * What the screens show: the synced records with the outbox laid over them. A change is stored in
  * the outbox alone, so it is never half saved, and discarding it undoes it.
