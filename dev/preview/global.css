@@ -14,3 +14,9 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* As on a phone, a screen behind another keeps its size. Otherwise its lists measure every row as 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

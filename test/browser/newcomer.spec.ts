@@ -99,3 +99,24 @@ test('a large, clear picture is shrunk on the phone and ends up on white', async
   const { dominant } = await sharp(await (await fetch(photo.url)).arrayBuffer()).stats()
   expect(dominant.r).toBeGreaterThan(240)
 })
+
+test('a full feed that reloads behind Sign-in and Compose is there afterwards', async ({
+  server,
+  openApp,
+}) => {
+  const tom = await server.member('Tom')
+  for (let count = 0; count < 12; count++) await addPost(tom, { text: `Older post ${count}` })
+  const page = await openApp()
+  await expect(article(page, 'Older post 11')).toBeVisible()
+
+  await button(page, 'Write a post').click()
+  const reloaded = page.waitForResponse('**/api/v1/posts?scope=all')
+  await enterMailedCode(page, server, tom.email)
+  await reloaded
+  await field(page, 'Your post').fill('The newest')
+  await pickFromGallery(page, await catPhotos(1))
+  await button(page, 'Post').click()
+
+  await expect(article(page, 'The newest')).toBeInViewport()
+  await expect(article(page, 'Older post 11')).toBeInViewport()
+})

@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native'
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -64,8 +64,6 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const ownRef = useRef<FlashListRef<Item>>(null)
   const ref = listRef ?? ownRef
   useScrollToTop(ref)
-  // A list under another screen may have no size, and would seem always to be at its end.
-  const mayLoadMore = useIsFocused() && list.hasMore
 
   function refresh() {
     setIsRefreshing(true)
@@ -85,7 +83,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
       ListFooterComponent={
         <Ending list={list} bones={bones ?? <PersonBones />} empty={empty} footer={footer} />
       }
-      onEndReached={mayLoadMore ? list.loadMore : undefined}
+      onEndReached={list.hasMore ? list.loadMore : undefined}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
