@@ -62,6 +62,7 @@ export async function openAccountParts(
     signal,
     onWishRefused: error => showToast(i18n.t('outbox.notSent', { reason: describeError(error) })),
   })
+  alertToggles.watch(outbox.store)
   const cats = openOwnCats({
     catRecords,
     outbox: outbox.store,

@@ -20,7 +20,6 @@ export type AlertToggles = Awaited<ReturnType<typeof openAlertToggles>>
 export async function openAlertToggles(shelf: Shelf<ToggleState>, api: ToggleApi) {
   const onServer = await shelf.all()
   let unsent: ToggleWish[] = []
-  let sentCount = 0
 
   const isOn = (toggle: AlertToggle) =>
     (unsent.filter(wish => wish.toggle === toggle).at(-1) ?? onServer[toggle])?.isOn ?? true
@@ -39,10 +38,11 @@ export async function openAlertToggles(shelf: Shelf<ToggleState>, api: ToggleApi
   }
 
   async function fetchStates(): Promise<void> {
-    const sentBefore = sentCount
+    const before = { ...onServer }
     const states = await api.getAlertToggles()
     // A wish that was answered meanwhile may be newer than this reply.
-    if (sentCount === sentBefore) await remember(states, alertToggles)
+    const untouched = alertToggles.filter(toggle => onServer[toggle] === before[toggle])
+    await remember(states, untouched)
   }
 
   return {
@@ -68,7 +68,6 @@ export async function openAlertToggles(shelf: Shelf<ToggleState>, api: ToggleApi
 
     async send(wish: ToggleWish): Promise<void> {
       const states = await api.setAlertToggle(wish)
-      sentCount++
       await remember(states, [wish.toggle])
     },
 
