@@ -1,6 +1,7 @@
 import { endpoints } from '@whiskerhood/shared'
 import { expect, it } from 'vitest'
 import { commands } from '../src/cli/commands'
+import { closePool, createPool } from '../src/db/pool'
 import { readSettings } from '../src/settings'
 import { startTestServer } from './support/server'
 
@@ -77,4 +78,11 @@ it('makes a moderator of a member who is already signed in', async () => {
   await expect(grant.run(server.parts, 'nobody@example.com')).rejects.toThrow(
     'Nobody has signed up'
   )
+})
+
+it('answers the queries that wait for a connection before it closes a pool', async () => {
+  const pool = createPool(server.parts.settings, server.parts.log, { max: 1 })
+  const queries = Promise.all([1, 2, 3].map(() => pool.query('SELECT')))
+  await closePool(pool)
+  expect(await queries).toHaveLength(3)
 })

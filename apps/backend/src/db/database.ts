@@ -5,7 +5,7 @@ import type { Logger } from 'pino'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Settings } from '../settings'
 import type { Announce, OnAnnounced } from './announcements'
-import { createServicePool } from './pool'
+import { closePool, createServicePool } from './pool'
 
 /** Runs SQL, on the pool or inside a transaction. */
 export interface Queries {
@@ -102,7 +102,7 @@ function databaseOn(pool: pg.Pool, listeners: EventEmitter, timeoutMs?: number):
         client.release(isBroken)
       }
     },
-    close: () => pool.end(),
+    close: () => closePool(pool),
   }
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import type { Settings } from '../settings'
@@ -17,6 +18,12 @@ export function createPool(settings: Settings, log: Logger, config: pg.PoolConfi
   // Without both listeners, a cut connection would crash the process.
   const report = (err: Error) => log.warn({ err }, 'database connection lost')
   return pool.on('error', report).on('connect', client => client.on('error', report))
+}
+
+/** `end` alone would strand whoever is still waiting for a connection. */
+export async function closePool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) await sleep(10)
+  await pool.end()
 }
 
 const { builtins } = pg.types

@@ -1,6 +1,6 @@
 import { parseCronItems, run, type TaskList } from 'graphile-worker'
 import { JOB_TIMEOUT_MS, jobLogger } from '../db/job-queue'
-import { createPool } from '../db/pool'
+import { closePool, createPool } from '../db/pool'
 import type { Parts } from '../parts'
 import { createTasks, schedule } from './tasks'
 
@@ -34,7 +34,7 @@ export async function startJobs(parts: Parts): Promise<{ stop(): Promise<void> }
   return {
     async stop() {
       await Promise.all(runners.map(runner => runner.stop()))
-      await pgPool.end()
+      await closePool(pgPool)
     },
   }
 }
