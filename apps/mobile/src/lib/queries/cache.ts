@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query'
-import type { Page } from '@whiskerhood/shared'
+import { hasErrorCode, type Page } from '@whiskerhood/shared'
 import { queryClient } from './query-client'
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | null>
@@ -11,8 +11,9 @@ export type Pages<Item> = InfiniteData<Page<Item>, string | null>
 export function changeCached<Data>(queryKey: QueryKey, change: (data: Data) => Data): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     const apply = () => {
-      const { data, dataUpdatedAt, isInvalidated } = query.state
-      if (data === undefined) return
+      const { data, error, dataUpdatedAt, isInvalidated } = query.state
+      // Setting data clears the error, which would bring back what the server says is gone.
+      if (data === undefined || hasErrorCode(error, 'not_found')) return
       queryClient.setQueryData(query.queryKey, change(data as Data), { updatedAt: dataUpdatedAt })
       if (isInvalidated) query.invalidate()
     }

@@ -4,7 +4,7 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client'
-import { countBytes } from '@whiskerhood/shared'
+import { countBytes, hasErrorCode } from '@whiskerhood/shared'
 import { version } from '../../../package.json'
 import type { Shelf } from '../storage'
 import { queryClient } from './query-client'
@@ -77,7 +77,9 @@ export async function openSavedQueries(shelf: Shelf<string>, signal: AbortSignal
         buster: version,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ state, meta }) =>
-            state.data !== undefined && meta?.saved !== 'never',
+            state.data !== undefined &&
+            meta?.saved !== 'never' &&
+            !hasErrorCode(state.error, 'not_found'),
         },
       })
       signal.addEventListener('abort', stop)
