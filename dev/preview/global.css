@@ -10,6 +10,12 @@ textarea {
   scrollbar-width: none;
 }
 
+/* Tailwind's reset would paint over the colour that the app gives a placeholder. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor);
+}
+
 /* As on a phone: a switch keeps its thumb's colour when it is on. */
 div:has(+ input[role='switch']) {
   background-color: white !important;

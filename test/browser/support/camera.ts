@@ -24,8 +24,8 @@ export const testWithCamera = (jpeg: () => Promise<Buffer>) =>
     },
   })
 
-export async function takePhoto(page: Page) {
+export async function takePhoto(page: Page, label = 'Take photo') {
   // In a browser the camera reports ready before its first frame.
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4)
-  await button(page, 'Take photo').click()
+  await button(page, label).click()
 }
