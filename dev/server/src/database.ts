@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os'
 import pg from 'pg'
 
-export class NoDatabaseError extends Error {
+class NoDatabaseError extends Error {
   constructor(cause: unknown) {
     const reason: unknown = cause instanceof AggregateError ? cause.errors[0] : cause
     super(
