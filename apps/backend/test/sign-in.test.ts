@@ -94,9 +94,25 @@ describe('limits on codes', () => {
     expect(await outcomeOf(guest.requestCode({ email }))).toBe('ok')
   })
 
-  it('mails an address six unused codes an hour, whoever asks', async () => {
+  it("leaves an address's owner a way in after a stranger has asked and guessed all they may", async () => {
+    const email = 'besieged@example.com'
+    const stranger = server.guest()
+    for (let asked = 0; asked < 15; asked++) {
+      await outcomeOf(stranger.requestCode({ email }))
+      await ageCode(email, '11 minutes')
+    }
+    expect(server.inbox.mailTo(email)).toHaveLength(5)
+    const guess = (code: string) => outcomeOf(stranger.verifyCode({ email, code }))
+    for (let tries = 0; tries < 30; tries++) await guess('000000')
+
+    const { code, wrongCode, enter } = await askForCode(email)
+    expect(await guess(wrongCode)).toBe('429 rate_limited')
+    expect(await enter(code)).toBe('ok')
+  })
+
+  it('mails an address twelve unused codes an hour, whoever asks', async () => {
     const email = 'pestered@example.com'
-    for (let sent = 0; sent < 6; sent++) {
+    for (let sent = 0; sent < 12; sent++) {
       await askForCode(email)
       await ageCode(email, '1 minute')
     }
@@ -104,7 +120,7 @@ describe('limits on codes', () => {
       code: 'rate_limited',
       retryAfterSeconds: expect.any(Number),
     })
-    expect(server.inbox.mailTo(email)).toHaveLength(6)
+    expect(server.inbox.mailTo(email)).toHaveLength(12)
   })
 
   it('stops one client at a hundred, and lets twenty others in through the same proxy', async () => {

@@ -18,12 +18,14 @@ const floodLimits = {
 /** Guards against abuse. They are counted in PostgreSQL, across servers and restarts. */
 const abuseLimits = {
   adoptionListings: { points: 40, duration: 24 * HOUR },
-  codesForAddress: { points: 6, duration: HOUR },
+  codesForAddress: { points: 12, duration: HOUR },
+  codesForAddressFromClient: { points: 5, duration: HOUR },
   codesFromClient: { points: 100, duration: HOUR },
   mailedListings: { points: 8, duration: 24 * HOUR },
   newConversations: { points: 30, duration: HOUR },
   reportsFromMember: { points: 60, duration: HOUR },
   sightings: { points: 10, duration: HOUR },
+  signInTriesForAddressFromClient: { points: 30, duration: HOUR },
   signInTriesFromClient: { points: 300, duration: HOUR },
   visitorPhotos: { points: 30, duration: HOUR },
 }

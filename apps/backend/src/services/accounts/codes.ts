@@ -10,6 +10,7 @@ import type { Queries } from '../../db/database'
 import { codeMail, type CodePurpose } from '../../mail/code-mail'
 import type { Parts } from '../../parts'
 import { keyedHash } from '../keyed-hash'
+import type { RateLimits } from '../rate-limits'
 
 const MAX_WRONG_TRIES = 5
 
@@ -22,13 +23,24 @@ interface CodeRequest {
   client: string
 }
 
+/** A client gets only a share of an address's limits, so that a stranger leaves its owner some. */
+const shareOf = (email: string, client: string) => `${client} ${email}`
+
+async function refundCode(limits: RateLimits, email: string, client: string): Promise<void> {
+  await limits.refund('codesForAddressFromClient', shareOf(email, client))
+  await limits.refund('codesForAddress', email)
+}
+
 /** Mails a new code, which ends the address's earlier one for the same purpose. */
 export async function mailCode(
   { db, limits, mailer, settings }: Parts,
   { purpose, email, client, language }: CodeRequest & { language: Language }
 ): Promise<void> {
   await limits.spend('codesFromClient', client)
-  await limits.spend('codesForAddress', email)
+  await db.transaction(async tx => {
+    await limits.spend('codesForAddressFromClient', shareOf(email, client), tx)
+    await limits.spend('codesForAddress', email, tx)
+  })
 
   const code = String(randomInt(1_000_000)).padStart(6, '0')
   const codeHash = keyedHash(settings, purpose, email, code)
@@ -45,7 +57,7 @@ export async function mailCode(
   } catch (error) {
     // No mail went out, so this try must not stand in the way of the next.
     await db.run(sql`DELETE FROM mailed_codes WHERE email = ${email} AND code_hash = ${codeHash}`)
-    await limits.refund('codesForAddress', email)
+    await refundCode(limits, email, client)
     throw error
   }
 }
@@ -60,6 +72,7 @@ export async function redeemCode<Result>(
   work: (tx: Queries, language: Language) => Promise<Result>
 ): Promise<Result> {
   await limits.spend('signInTriesFromClient', client)
+  await limits.spend('signInTriesForAddressFromClient', shareOf(email, client))
 
   const isAddressed = sql`email = ${email} AND purpose = ${purpose}`
   const isRight = sql`code_hash = ${keyedHash(settings, purpose, email, code)}`
@@ -70,6 +83,7 @@ export async function redeemCode<Result>(
     RETURNING ${isRight} AS "isRight"`)
   if (!attempt) throw new ApiError('code_expired')
   if (!attempt.isRight) throw new ApiError('code_wrong')
+  await limits.refund('signInTriesForAddressFromClient', shareOf(email, client))
 
   const result = await db.transaction(async tx => {
     const used = await tx.first<{ language: Language }>(sql`
@@ -77,7 +91,7 @@ export async function redeemCode<Result>(
     if (!used) throw new ApiError('code_expired')
     return work(tx, used.language)
   })
-  await limits.refund('codesForAddress', email)
+  await refundCode(limits, email, client)
   return result
 }
 
