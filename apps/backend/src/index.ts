@@ -17,6 +17,6 @@ try {
   log.info('stopped')
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error
-  process.stderr.write(`${error.message}\n`)
-  process.exitCode = 1
+  // A start that failed halfway has connections open, which would keep the process alive.
+  process.stderr.write(`${error.message}\n`, () => process.exit(1))
 }

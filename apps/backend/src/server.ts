@@ -15,6 +15,8 @@ import { createApiRouter } from './routes/api-router'
 import { createAssociationRoutes } from './routes/association-routes'
 import { createHealthRoutes } from './routes/health-routes'
 import { createMediaRoutes } from './routes/media-routes'
+import { preparePhotoFolder } from './services/photos/files'
+import { SettingsError } from './settings'
 
 const SHUTDOWN_GRACE_MS = 20_000
 
@@ -52,11 +54,17 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(deadline)
 }
 
+const cannot = (what: string) => (cause: unknown) => {
+  throw new SettingsError(`Whiskerhood cannot ${what}: ${String(cause)}`)
+}
+
 /** Serves HTTP and sockets, and runs jobs. An entry point can hand in an `app` of its own. */
 export async function startServer(parts: Parts, app = express()): Promise<RunningServer> {
+  const { mediaDir, port, host } = parts.settings
+  await preparePhotoFolder(mediaDir).catch(cannot('write to MEDIA_DIR'))
   const server = createHttpServer(mountRoutes(app, parts))
   const gateway = await startGateway(parts, server)
-  await once(server.listen(parts.settings.port, parts.settings.host), 'listening')
+  await once(server.listen(port, host), 'listening').catch(cannot('listen on HOST and PORT'))
   const jobs = await startJobs(parts)
 
   return {

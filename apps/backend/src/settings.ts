@@ -8,8 +8,17 @@ const listOf = (item: z.ZodString) =>
     .pipe(z.array(item))
     .default([])
 
+const logLevels = ['debug', 'info', 'warn', 'error', 'silent'] as const
+
 const environmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://', abort: true })
+    .refine(
+      // PostgreSQL, unlike the web, allows a user without a host.
+      url => URL.canParse(url.replace('@/', '@localhost/')),
+      'must be a URL, with any / ? or # in its password percent-encoded'
+    ),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
   PUBLIC_URL: z
@@ -21,7 +30,7 @@ const environmentSchema = z.object({
   MEDIA_DIR: z.string(),
   SECRET_KEY: z.string().min(32, 'must have 32 characters or more'),
   TRUST_PROXY: z.coerce.number('must be the number of proxies in front').int().min(0).default(0),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(logLevels, `must be one of ${logLevels.join(', ')}`).default('info'),
   APP_ID: z.string().default('app.whiskerhood'),
   APPLE_TEAM_ID: z
     .string()

@@ -1,3 +1,7 @@
+import { execFile } from 'node:child_process'
+import { promisify } from 'node:util'
+import { serverEntries } from '@whiskerhood/dev-server/server-process'
+import { localEnvironment } from '@whiskerhood/dev-server/stack'
 import { endpoints } from '@whiskerhood/shared'
 import { expect, it } from 'vitest'
 import { commands } from '../src/cli/commands'
@@ -27,6 +31,24 @@ it('names every missing or wrong setting in one message', () => {
       '  SECRET_KEY must have 32 characters or more',
     ].join('\n')
   )
+})
+
+it.each([
+  ['PORT', String(server.parts.settings.port), 'cannot listen on HOST and PORT'],
+  ['MEDIA_DIR', import.meta.filename, 'cannot write to MEDIA_DIR'],
+  ['DATABASE_URL', 'postgres://cats:pass#word@localhost/cats', 'DATABASE_URL must be a URL'],
+])('ends with a plain message when its %s cannot be used', async (name, value, message) => {
+  const { databaseUrl, mediaDir } = server.parts.settings
+  const env = {
+    ...process.env,
+    ...localEnvironment(0, server.inbox),
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIR: mediaDir,
+    [name]: value,
+  }
+  await expect(
+    promisify(execFile)(process.execPath, serverEntries.built, { env })
+  ).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining(message) })
 })
 
 it('answers /health with security headers and a request id that the log repeats', async () => {

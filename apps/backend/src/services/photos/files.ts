@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises'
+import { access, constants, mkdir, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 
 export const photoSizes = ['display', 'thumb'] as const
@@ -8,6 +8,11 @@ export type PhotoSize = (typeof photoSizes)[number]
 /** From the photo folder. Subfolders by the id's start keep any one of them small. */
 export const photoFileName = (id: string, size: PhotoSize) =>
   join(id.slice(0, 2), `${id}-${size}.jpg`)
+
+export async function preparePhotoFolder(mediaDir: string): Promise<void> {
+  await mkdir(mediaDir, { recursive: true })
+  await access(mediaDir, constants.W_OK)
+}
 
 export async function writePhotoFiles(
   mediaDir: string,
