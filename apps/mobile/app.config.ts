@@ -9,6 +9,8 @@ import en from './locales/en.json'
 import { version } from './package.json'
 
 const appId = process.env.APP_ID ?? 'app.whiskerhood'
+const buildNumber = process.env.BUILD_NUMBER ?? '1'
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.')
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
 const serverHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).hostname] : []
 
@@ -52,6 +54,7 @@ const app: ExpoConfig = {
   locales: { en: './locales/en.json', es: './locales/es.json' },
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     associatedDomains: serverHosts.flatMap(host => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
     // Plain HTTP reaches only a server on the local network.
@@ -59,6 +62,9 @@ const app: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
+    // A backup would hold messages and health records where no sign-out can erase them.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
