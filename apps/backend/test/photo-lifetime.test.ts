@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { readdir } from 'node:fs/promises'
+import { bearer } from '@whiskerhood/dev-server/actors'
 import { expect, it } from 'vitest'
 import { createTasks } from '../src/jobs/tasks'
 import { addPhoto, addPost, outcomeOf, statusOf } from './support/calls'
@@ -44,6 +45,8 @@ it('serves a private upload to its owner alone', async () => {
   const { url } = await addPhoto(maya, 'private')
   const statuses = [undefined, tom, maya].map(viewer => statusOf(url, viewer))
   expect(await Promise.all(statuses)).toEqual([404, 404, 200])
+  const { headers } = await fetch(url, { headers: bearer(maya.token) })
+  expect(headers.get('cache-control')).toBe('no-store')
 })
 
 it.each([

@@ -8,6 +8,7 @@ import { loadBreedModel } from './breed-model'
 import { DatePicker } from './DatePicker'
 import { GoogleMap } from './GoogleMap'
 import { locator } from './locator'
+import { clearPhotoCaches } from './photo-caches'
 import { photoFiles } from './photo-files'
 import { PhotoViewer } from './PhotoViewer'
 import { push } from './push-channel'
@@ -27,6 +28,7 @@ export const phone: Device = {
   loadBreedModel,
   locator,
   photoFiles,
+  clearPhotoCaches,
   push,
   // Android ignores `url`, so a link goes inside the message.
   share: message => Share.share({ message }),

@@ -8,17 +8,22 @@ import { photoFileName, photoSizes } from '../services/photos/files'
 
 const photoAddress = z.object({ id: idField, size: z.enum(photoSizes) })
 
-const headers = {
+const publicHeaders = {
   // A shared cache would go on serving a photo after it is hidden or deleted.
   'cache-control': 'private, max-age=3600',
   'cross-origin-resource-policy': 'cross-origin',
 }
 
+/** Only a private photo is fetched with a token. In iOS's HTTP cache it would outlast a sign-out. */
+const privateHeaders = { ...publicHeaders, 'cache-control': 'no-store' }
+
 export const createMediaRoutes = ({ db, settings }: Parts): Router =>
   Router().get('/media/:id/:size.jpg', async (request, response) => {
     const photo = photoAddress.safeParse(request.params).data
     if (!photo) throw new ApiError('not_found')
-    await requirePhotoAccess(db, await viewerOf(db, request), photo.id)
+    const viewer = await viewerOf(db, request)
+    await requirePhotoAccess(db, viewer, photo.id)
+    const headers = viewer ? privateHeaders : publicHeaders
     response
       .vary('authorization')
       .sendFile(photoFileName(photo.id, photo.size), { root: settings.mediaDir, headers })

@@ -20,6 +20,8 @@ export interface Device {
   loadBreedModel: () => Promise<BreedModel>
   locator: Locator
   photoFiles: PhotoFiles
+  /** Removes the copies of photos that the picker, the camera and the image views keep. */
+  clearPhotoCaches?: () => Promise<void>
   push: PushChannel
   /** Opens the system's share sheet. */
   share: (text: string) => Promise<unknown>

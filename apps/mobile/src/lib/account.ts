@@ -1,5 +1,4 @@
 import type { Session } from '@whiskerhood/shared'
-import { Image } from 'expo-image'
 import type { Device } from '../device/device'
 import { openAccountParts } from './account-parts'
 import { keepInSync } from './keep-in-sync'
@@ -36,8 +35,7 @@ export async function openAccount(
       await Promise.all([
         parts.storage.wipe(),
         device.push.cancelAll(),
-        Image.clearDiskCache(),
-        Image.clearMemoryCache(),
+        device.clearPhotoCaches?.(),
       ])
     },
   }
