@@ -4,6 +4,7 @@ import { FailedStart } from '../components/accounts/FailedStart'
 import { useDevice } from '../device/device'
 import { useFreshMember } from '../hooks/api/use-account'
 import { watchConnection } from '../lib/connection'
+import { usePicking } from '../lib/photos/picker'
 import { queryClient } from '../lib/queries/query-client'
 import { restoreSession } from '../lib/session'
 import { useSession } from '../store/session'
@@ -16,6 +17,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
   useFreshMember()
 
   useEffect(() => {
+    // Android can rebuild the screens and keep this JavaScript. A picker left open never answers.
+    usePicking.setState(null, true)
     restore(device)
     return watchConnection(device.serverUrl)
   }, [device, restore])

@@ -5,6 +5,12 @@ export const photos = {
   cameraOffTitle: 'The camera is switched off',
   cameraOffBody:
     'To take a photo, allow Whiskerhood to use the camera in your settings. You can still choose one from the gallery.',
+  interruptedTitle_one: 'Use the photo from before?',
+  interruptedTitle_other: 'Use the photos from before?',
+  interruptedBody_one: 'Your phone closed Whiskerhood while you were adding it.',
+  interruptedBody_other: 'Your phone closed Whiskerhood while you were adding them.',
+  useInterrupted_one: 'Use photo',
+  useInterrupted_other: 'Use photos',
   noRoom_one: 'There was room for only {{count}} more photo.',
   noRoom_other: 'There was room for only {{count}} more photos.',
   options: 'Options for photo {{number}}',

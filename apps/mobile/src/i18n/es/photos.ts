@@ -5,6 +5,12 @@ export const photos = {
   cameraOffTitle: 'La cámara está desactivada',
   cameraOffBody:
     'Para hacer una foto, permite en los ajustes que Whiskerhood use la cámara. También puedes elegir una de la galería.',
+  interruptedTitle_one: '¿Usar la foto de antes?',
+  interruptedTitle_other: '¿Usar las fotos de antes?',
+  interruptedBody_one: 'Tu teléfono cerró Whiskerhood mientras la añadías.',
+  interruptedBody_other: 'Tu teléfono cerró Whiskerhood mientras las añadías.',
+  useInterrupted_one: 'Usar la foto',
+  useInterrupted_other: 'Usar las fotos',
   noRoom_one: 'Solo cabía {{count}} foto más.',
   noRoom_other: 'Solo cabían {{count}} fotos más.',
   options: 'Opciones de la foto {{number}}',

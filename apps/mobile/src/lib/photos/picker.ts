@@ -25,7 +25,21 @@ async function askForCamera(): Promise<boolean> {
   return false
 }
 
-async function chooseFiles(source: PhotoSource, limit: number) {
+/** Android may end the app behind the camera or the gallery. What was picked then waits here. */
+async function offerInterruptedPick() {
+  const pending = await ImagePicker.getPendingResultAsync().catch(() => null)
+  if (!pending || !('assets' in pending) || !pending.assets) return null
+  const count = pending.assets.length
+  const isWanted = await confirm({
+    title: i18n.t('photos.interruptedTitle', { count }),
+    body: i18n.t('photos.interruptedBody', { count }),
+    confirmLabel: i18n.t('photos.useInterrupted', { count }),
+    cancelLabel: i18n.t('common.discard'),
+  })
+  return isWanted ? pending.assets : null
+}
+
+async function openPicker(source: PhotoSource, limit: number) {
   if (source === 'camera' && !(await askForCamera())) return []
   const { assets } = await (source === 'camera'
     ? ImagePicker.launchCameraAsync()
@@ -34,9 +48,14 @@ async function chooseFiles(source: PhotoSource, limit: number) {
         selectionLimit: limit,
         orderedSelection: true,
       }))
+  return assets ?? []
+}
+
+async function chooseFiles(source: PhotoSource, limit: number) {
+  const files = (await offerInterruptedPick()) ?? (await openPicker(source, limit))
   // Some Android galleries ignore the limit.
-  if (assets && assets.length > limit) showToast(i18n.t('photos.noRoom', { count: limit }))
-  return assets?.slice(0, limit) ?? []
+  if (files.length > limit) showToast(i18n.t('photos.noRoom', { count: limit }))
+  return files.slice(0, limit)
 }
 
 /** Lets the person take or choose photos, and keeps them. One that cannot be read is explained. */
