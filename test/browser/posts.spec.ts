@@ -1,5 +1,6 @@
 import { addComment, addPost } from '../../apps/backend/test/support/calls'
 import { expect, test } from './support/fixtures'
+import { goOffline } from './support/network'
 import {
   answerDialog,
   article,
@@ -78,7 +79,7 @@ test('an author edits, answers, tidies and deletes', async ({ server, openApp })
   await text(page, 'First post').click()
   await expect(page.getByRole('link')).toHaveText('example.com/cats')
   await button(page, 'Who liked this').click()
-  await expect(text(page, 'Tom')).toBeVisible()
+  await expect(button(page, 'Tom')).toBeVisible()
   await button(page, 'Back').click()
 
   await button(page, 'Reply to Tom').click()
@@ -103,7 +104,12 @@ test('an author edits, answers, tidies and deletes', async ({ server, openApp })
   await button(page, 'Delete post').click()
   await answerDialog(page, 'Delete')
   await expect(heading(page, 'No posts yet')).toBeVisible()
+  await expect.poll(async () => (await storedData(page)).values).not.toMatch(/F(ir|ri)st post/)
+  const goOnline = await goOffline(page, server)
   await page.goto(`/posts/${id}`)
+  await expect(text(page, /^No connection/)).toBeVisible()
+  await goOnline()
+  await page.reload()
   await expect(text(page, 'This is no longer available.')).toBeVisible()
 })
 

@@ -6,9 +6,9 @@ import { api } from '../../lib/api'
 import { lightTap } from '../../lib/haptics'
 import type { ShownCard } from '../../lib/listings/card'
 import type { AnyPhoto } from '../../lib/photos/local-photos'
-import { removeFromLists, replaceInLists } from '../../lib/queries/cache'
+import { replaceInLists } from '../../lib/queries/cache'
 import { keys } from '../../lib/queries/keys'
-import { changePost, findListedPost, withLike } from '../../lib/queries/post-cache'
+import { changePost, findListedPost, forgetPost, withLike } from '../../lib/queries/post-cache'
 import { useAsMember } from '../use-as-member'
 import { enqueue, useQueued, type QueuedWrite } from '../use-outbox'
 import { useAction } from './use-action'
@@ -28,7 +28,7 @@ export function usePost(id: string) {
   const isGone = hasErrorCode(query.error, 'not_found')
 
   useEffect(() => {
-    if (isGone) removeFromLists(keys.posts.lists, id)
+    if (isGone) forgetPost(id)
     else if (fetched) replaceInLists(keys.posts.lists, fetched)
   }, [fetched, isGone, id])
 
@@ -83,7 +83,7 @@ export function useDeletePost(id: string) {
   return useAction(
     async () => {
       await api.deletePost({ id })
-      removeFromLists(keys.posts.lists, id)
+      forgetPost(id)
     },
     {
       question: {
@@ -102,7 +102,7 @@ export const useReportPost = (id: string, onHidden?: () => void) =>
     targetType: 'post',
     targetId: id,
     onHidden() {
-      removeFromLists(keys.posts.lists, id)
+      forgetPost(id)
       onHidden?.()
     },
   })

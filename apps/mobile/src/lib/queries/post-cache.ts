@@ -1,4 +1,4 @@
-import type { Client, Comment, Post } from '@whiskerhood/shared'
+import { ApiError, type Client, type Comment, type Post } from '@whiskerhood/shared'
 import {
   addToLists,
   changeCached,
@@ -28,6 +28,15 @@ export const withLike = <Liked extends Pick<Post, 'liked' | 'likeCount'>>(
 export function addPost(post: Post): void {
   addToLists(keys.posts.feed('all'), post, 'first')
   addToLists(keys.posts.by(post.author.id), post, 'first')
+}
+
+/** Its own copy goes too, or a link would still open it offline. */
+export function forgetPost(id: string): void {
+  removeFromLists(keys.posts.lists, id)
+  queryClient
+    .getQueryCache()
+    .find({ queryKey: keys.posts.detail(id) })
+    ?.setState({ data: undefined, status: 'error', error: new ApiError('not_found') })
 }
 
 export const findListedPost = (id: string) =>
