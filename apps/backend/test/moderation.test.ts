@@ -98,6 +98,22 @@ describe('a decision', () => {
   })
 })
 
+it('shows with a case what else was upheld against its author', async () => {
+  const author = await server.member()
+  const [upheld, dismissed, open] = await Promise.all(
+    Array.from({ length: 3 }, () => addPost(author))
+  )
+  for (const { id } of [upheld, dismissed, open]) await report(ana, 'post', id)
+  await decide(ruth, upheld.id, 'hide')
+  await decide(ruth, dismissed.id, 'dismiss')
+
+  expect(await caseOf(sam, open.id)).toMatchObject({
+    history: [],
+    authorHistory: [{ action: 'hide' }],
+  })
+  expect((await caseOf(sam, upheld.id)).authorHistory).toEqual([])
+})
+
 describe('a suspension', () => {
   it('makes an account read-only until it is reinstated, and says why', async () => {
     const member = await server.member()

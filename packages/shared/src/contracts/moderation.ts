@@ -90,6 +90,9 @@ const caseSchema = caseSummarySchema
       })
     ),
     history: z.array(logEntrySchema),
+    authorHistory: z
+      .array(logEntrySchema)
+      .meta({ description: "The latest decisions on its author's account and other items." }),
   })
   .meta({ id: 'ReportCase' })
 

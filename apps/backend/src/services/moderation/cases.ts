@@ -14,7 +14,7 @@ import { newestFirst, paging, type Order } from '../../db/paging'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
 import { fromCaseItem } from '../reports/case-item'
-import { historyOf } from './log'
+import { historyWhere } from './log'
 
 /** Blocks hide no case. Their own are closed to a moderator, who would learn who reported them. */
 export const caseOpenTo = (moderatorId: string) => sql`c.author_id IS DISTINCT FROM ${moderatorId}`
@@ -66,9 +66,13 @@ export const listHiddenCases = listCases<ReportCaseSummary & { hiddenAt: string 
   newestFirst('c.hidden_at', 'c.id', 'hiddenAt')
 )
 
+const history = historyWhere(sql`l.subject_id = c.id`)
+const authorHistory = historyWhere(sql`l.member_id = c.author_id AND l.subject_id <> c.id
+  AND l.action IN ('hide', 'restore', 'suspend', 'reinstate')`)
+
 export const getCase = (db: Queries, moderatorId: string, id: string) =>
   db.one<ReportCase>(sql`
-    SELECT ${summaryColumns}, ${historyOf('c.id')} AS history,
+    SELECT ${summaryColumns}, ${history} AS history, ${authorHistory} AS "authorHistory",
       (SELECT status FROM members WHERE id = c.author_id) AS "authorStatus",
       array_to_json(ARRAY(SELECT row_to_json(report) FROM (
         SELECT r.id, r.reason, r.note, ${jsonInstant('r.created_at')} AS "createdAt",

@@ -1,5 +1,10 @@
-import type { ModerationAction, ModerationLogEntry, PageInput } from '@whiskerhood/shared'
-import sql, { raw, type Sql } from 'sql-template-tag'
+import {
+  MAX_PAGE_SIZE,
+  type ModerationAction,
+  type ModerationLogEntry,
+  type PageInput,
+} from '@whiskerhood/shared'
+import sql, { type Sql } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { jsonInstant } from '../../db/instants'
 import { newestFirst, paging } from '../../db/paging'
@@ -30,10 +35,10 @@ const entries = sql`
     ${memberSummaryOf('l.moderator_id')} AS moderator, ${memberSummaryOf('l.member_id')} AS member
   FROM moderation_log l`
 
-/** A JSON array of the entries about the subject whose id is in `column`, latest first. */
-export const historyOf = (column: string): Sql => sql`array_to_json(ARRAY(
-  SELECT row_to_json(entry) FROM (${entries} WHERE l.subject_id = ${raw(column)}) entry
-  ORDER BY entry."createdAt" DESC))`
+/** A JSON array of the latest entries `l` that meet a condition. */
+export const historyWhere = (condition: Sql): Sql => sql`array_to_json(ARRAY(
+  SELECT row_to_json(entry) FROM (${entries} WHERE ${condition}) entry
+  ORDER BY entry."createdAt" DESC LIMIT ${MAX_PAGE_SIZE}))`
 
 export async function listModerationLog(db: Queries, input: PageInput) {
   const page = paging<ModerationLogEntry>(newestFirst('l.created_at', 'l.id'), input)

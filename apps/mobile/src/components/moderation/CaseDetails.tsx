@@ -16,9 +16,18 @@ import { StatusButton } from './StatusButton'
 const versionOf = ({ text, photos }: ReportedContent) =>
   [text, ...photos.map(photo => photo.id)].join()
 
+const Decisions = ({ title, entries }: { title: string; entries: ReportCase['history'] }) =>
+  entries.length > 0 && (
+    <Section title={title}>
+      {entries.map(entry => (
+        <LogEntryCard key={entry.id} entry={entry} />
+      ))}
+    </Section>
+  )
+
 export function CaseDetails({ reportCase }: { reportCase: ReportCase }) {
   const { t } = useTranslation()
-  const { author, authorStatus, current, reports, history } = reportCase
+  const { author, authorStatus, current, reports, history, authorHistory } = reportCase
   const snapshots = new Map(reports.map(({ snapshot }) => [versionOf(snapshot), snapshot]))
 
   return (
@@ -58,13 +67,8 @@ export function CaseDetails({ reportCase }: { reportCase: ReportCase }) {
           </RowGroup>
         </Section>
       )}
-      {history.length > 0 && (
-        <Section title={t('moderation.history')}>
-          {history.map(entry => (
-            <LogEntryCard key={entry.id} entry={entry} />
-          ))}
-        </Section>
-      )}
+      <Decisions title={t('moderation.history')} entries={history} />
+      <Decisions title={t('moderation.authorHistory')} entries={authorHistory} />
     </>
   )
 }

@@ -7,11 +7,12 @@ export const moderation = {
   urgentNotice: 'Reports have hidden a missing cat. If they are false, its owner is losing time.',
   reviewNow: 'Review now',
   isHidden: 'Hidden',
-  isDeleted: 'Deleted since',
+  isDeleted: 'Already deleted',
   reporters: 'Reported by {{count}}',
   asReported: 'As it was reported',
   asItIs: 'As it is now',
   history: 'Earlier decisions',
+  authorHistory: 'Other decisions about its author',
   reason: 'Reason',
   reasonHint: 'Kept in the log with your name. Only moderators see it.',
   keepHidden: 'Keep hidden',
@@ -88,7 +89,7 @@ export const moderation = {
 
 export const suspension = {
   title: 'Account status',
-  strip: 'Your account is suspended, so the app is read-only.',
+  strip: 'Your account is suspended and read-only.',
   why: 'Why?',
   intro:
     'A moderator has suspended your account. You can still read, sign out or delete your account, but you cannot post, message or change anything.',

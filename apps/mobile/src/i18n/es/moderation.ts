@@ -13,6 +13,7 @@ export const moderation = {
   asReported: 'Tal como se denunció',
   asItIs: 'Tal como está ahora',
   history: 'Decisiones anteriores',
+  authorHistory: 'Otras decisiones sobre esta cuenta',
   reason: 'Motivo',
   reasonHint: 'Queda en el registro con tu nombre. Solo lo ve el equipo de moderación.',
   keepHidden: 'Dejar oculto',
