@@ -108,6 +108,11 @@ test('a block clears a member from both of the phones, until Unblock', async ({
 
   await page.goto('/settings')
   await button(page, 'Blocked members').click()
+  await button(page, 'Ben').click()
+  await button(page, 'Report profile').click()
+  await option(page, 'Abuse').click()
+  await button(page, 'Send report').click()
+  await expect(text(page, /^Thank you/)).toBeVisible()
   await button(page, 'Unblock Ben').click()
   await answerDialog(page, 'Unblock')
   await expect(heading(page, 'You have blocked nobody')).toBeVisible()

@@ -58,7 +58,7 @@ export const blocks = {
   blockNamed: 'Block {{name}}',
   blockTitle: 'Block {{name}}?',
   blockBody:
-    'You will not see each other’s posts, comments or listings, and neither can message or follow the other. They get no alert.',
+    'Neither of you will see, follow or message the other. They get no alert.\n\nOthers still see their comments on your posts, so report or delete those first.',
   blocked: 'You blocked {{name}}',
   unblock: 'Unblock',
   unblockNamed: 'Unblock {{name}}',

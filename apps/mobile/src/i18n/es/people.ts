@@ -58,7 +58,7 @@ export const blocks = {
   blockNamed: 'Bloquear a {{name}}',
   blockTitle: '¿Bloquear a {{name}}?',
   blockBody:
-    'No verás sus publicaciones, comentarios ni anuncios, ni esa persona los tuyos. Tampoco podrá escribirte ni seguirte, ni tú a ella. No recibirá ningún aviso.',
+    'Esta persona no podrá verte, seguirte ni escribirte, ni tú a ella. No recibirá ningún aviso.\n\nLos demás seguirán viendo sus comentarios en tus publicaciones: denúncialos o elimínalos antes.',
   blocked: 'Has bloqueado a {{name}}',
   unblock: 'Desbloquear',
   unblockNamed: 'Desbloquear a {{name}}',

@@ -7,13 +7,17 @@ import { EmptyState } from '../../components/ui/EmptyState'
 import { PagedList } from '../../components/ui/PagedList'
 import { Screen } from '../../components/ui/Screen'
 import { useBlocked, useUnblock } from '../../hooks/api/use-blocks'
+import { useReport } from '../../hooks/api/use-reports'
+import { showMenu } from '../../store/overlays'
 
 function BlockedRow({ member }: { member: MemberSummary }) {
   const { t } = useTranslation()
   const unblock = useUnblock(member)
+  // Their profile no longer opens, so it is reported from here.
+  const report = useReport({ targetType: 'profile', targetId: member.id })
   return (
     <View className="py-2">
-      <MemberLine member={member} onPress={unblock.run}>
+      <MemberLine member={member} onPress={() => showMenu([report.menuItem])}>
         <Button
           isCompact
           variant="outline"
