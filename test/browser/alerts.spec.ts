@@ -6,7 +6,7 @@ import type { Sandbox } from '@whiskerhood/dev-server/sandbox'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
 import { recordedPush, tapNotification } from './support/push-recorder'
-import { button, heading, text } from './support/screen'
+import { article, button, heading, text } from './support/screen'
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true })
 const shownTitles = async (page: Page) => (await recordedPush(page)).shown.map(each => each.title)
@@ -22,6 +22,7 @@ async function neighbours(server: Sandbox) {
   return {
     maya,
     tom,
+    post,
     reply: (words: string) => comment(tom, post.id, words, id),
     connected: () => expect.poll(() => server.parts.sockets.isHere(maya.id)).toBe(true),
   }
@@ -49,6 +50,10 @@ test('alerts arrive live, open what they are about, and are read on every phone'
   await button(page, /^Tom replied to you On the stairs New/).click()
   await expect(heading(page, 'Post')).toBeVisible()
   await expect(text(page, 'Pepper found the sun')).toBeVisible()
+  await expect(article(page, 'On the stairs')).toBeVisible()
+  await reply('By the window now')
+  await expect(article(page, 'By the window now')).toBeVisible()
+  await expect(button(page, '3 comments')).toBeVisible()
   await button(page, 'Back').click()
   await button(page, /^Tom started following you/).click()
   await expect(button(page, /^Follow( back)?$/)).toBeVisible()
@@ -62,7 +67,9 @@ for (const isCold of [false, true]) {
     server,
     openApp,
   }) => {
-    const { maya, reply, connected } = await neighbours(server)
+    const { maya, post, reply, connected } = await neighbours(server)
+    // The reply then lies on the third page.
+    await Promise.all(Array.from({ length: 45 }, () => comment(maya, post.id, 'Anyone?')))
     const page = await openApp({ as: maya })
     await connected()
     await reply('On the stairs')
@@ -70,7 +77,7 @@ for (const isCold of [false, true]) {
 
     for (const shown of (await recordedPush(page)).shown)
       await tapNotification(page, shown, { isCold })
-    await expect(text(page, 'On the stairs')).toBeVisible()
+    await expect(text(page, 'On the stairs')).toBeInViewport()
     await button(page, 'Back').click()
     await expect(heading(page, 'Whiskerhood')).toBeVisible()
   })

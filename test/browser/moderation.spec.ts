@@ -1,4 +1,4 @@
-import { addPhoto, addPost, idsOf } from '../../apps/backend/test/support/calls'
+import { addComment, addPhoto, addPost, idsOf } from '../../apps/backend/test/support/calls'
 import { caseOf, report, reportByAll } from '../../apps/backend/test/support/reports'
 import { expect, test } from './support/fixtures'
 import { article, button, field, heading, option, text } from './support/screen'
@@ -77,6 +77,7 @@ test('a suspended member sees why and whom to write to, until reinstated', async
   openApp,
 }) => {
   const dean = await server.member('Dean')
+  await addComment(dean, (await addPost(await server.member('Ana'))).id, { text: 'Pay first' })
   const phone = await openApp({ as: dean, at: '/moderation' })
   await expect(text(phone, 'This screen is for moderators.')).toBeVisible()
 
@@ -85,6 +86,17 @@ test('a suspended member sees why and whom to write to, until reinstated', async
   await button(page, 'Suspend').click()
   await field(page, 'Reason').fill('Asking for deposits')
   await button(page, 'Suspend').last().click()
+
+  await expect(button(phone, /read-only/)).toBeVisible()
+  await phone.goto('/')
+  await button(phone, 'Activity, 1 unread').click()
+  await expect(text(phone, 'A moderator suspended your account')).toBeVisible()
+  await button(phone, 'Back').click()
+  await expect(button(phone, 'Activity')).toBeVisible()
+  await expect(button(phone, 'Write a post')).toBeHidden()
+  await button(phone, '1 comment').click()
+  await expect(article(phone, 'Pay first')).not.toContainText('Reply')
+  await expect(field(phone, 'Add a comment')).toBeHidden()
 
   await button(phone, /read-only/).click()
   await expect(text(phone, 'Asking for deposits')).toBeVisible()

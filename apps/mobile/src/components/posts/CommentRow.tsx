@@ -19,10 +19,14 @@ import { CommentMenuButton } from './CommentMenuButton'
 interface Props {
   comment: ShownComment
   postAuthorId: string
-  onReply: (comment: Comment) => void
+  /** Marks the comment that the reader came for. */
+  isSought: boolean
+  /** Left out for a member who cannot write. */
+  onReply?: (comment: Comment) => void
 }
 
-export const CommentRow = memo(function CommentRow({ comment, postAuthorId, onReply }: Props) {
+export const CommentRow = memo(function CommentRow(props: Props) {
+  const { comment, postAuthorId, isSought, onReply } = props
   const { t } = useTranslation()
   const openMember = useOpenMember()
   const timeAgo = useTimeAgo(comment.createdAt)
@@ -40,6 +44,7 @@ export const CommentRow = memo(function CommentRow({ comment, postAuthorId, onRe
       </Pressable>
       <View className="flex-1">
         <Card className="gap-0.5 px-3 py-2">
+          {isSought && <View className="absolute inset-y-0 left-0 w-1 bg-primary" />}
           <Text variant="smallStrong" numberOfLines={1} onPress={() => openMember(author.id)}>
             {author.displayName}
           </Text>
@@ -64,13 +69,15 @@ export const CommentRow = memo(function CommentRow({ comment, postAuthorId, onRe
               <Text variant="small" color="muted">
                 {editedAt ? `${timeAgo} · ${t('common.edited')}` : timeAgo}
               </Text>
-              <Button
-                isCompact
-                variant="link"
-                label={t('comments.reply')}
-                aria-label={t('comments.replyTo', { name: author.displayName })}
-                onPress={() => onReply(comment)}
-              />
+              {onReply && (
+                <Button
+                  isCompact
+                  variant="link"
+                  label={t('comments.reply')}
+                  aria-label={t('comments.replyTo', { name: author.displayName })}
+                  onPress={() => onReply(comment)}
+                />
+              )}
             </View>
           )}
           <CommentMenuButton comment={comment} postAuthorId={postAuthorId} />

@@ -2,26 +2,29 @@ import { useQuery } from '@tanstack/react-query'
 import type { Alert } from '@whiskerhood/shared'
 import { useEffect, useMemo, useState } from 'react'
 import { useDevice } from '../../device/device'
+import { openActivity, readUntil } from '../../lib/alerts/activity'
 import { isKnownAlert, notificationIdOf, recountUnreadAlerts } from '../../lib/alerts/live-alerts'
-import { api } from '../../lib/api'
 import { changeLists } from '../../lib/queries/cache'
 import { keys } from '../../lib/queries/keys'
-import { useMember } from '../../store/session'
+import { currentAccount, useMember } from '../../store/session'
 import { useIsWatched } from '../use-is-watched'
 import { usePagedQuery, type PagedQuery } from './use-paged-query'
+
+function activity() {
+  const { api, storage } = currentAccount()
+  return openActivity(storage.shelf('activity'), api)
+}
 
 export const useUnreadAlertCount = (): number =>
   useQuery({
     queryKey: keys.alerts.unread,
-    queryFn: () => api.countUnreadAlerts(),
+    queryFn: () => activity().countUnread(),
     enabled: useMember() !== null,
   }).data?.count ?? 0
 
 async function markAsRead(newest: Alert): Promise<void> {
-  await api.markAlertsRead({ id: newest.id })
-  changeLists<Alert>(keys.alerts.list, alerts =>
-    alerts.map(alert => (alert.createdAt <= newest.createdAt ? { ...alert, read: true } : alert))
-  )
+  await activity().markRead(newest)
+  changeLists<Alert>(keys.alerts.list, alerts => readUntil(newest.createdAt, alerts))
   await recountUnreadAlerts()
 }
 
@@ -37,7 +40,7 @@ function useNewIds(unread: Alert[]): Set<string> {
 export function useActivity(): PagedQuery<Alert> {
   const { push } = useDevice()
   const isWatched = useIsWatched()
-  const list = usePagedQuery(keys.alerts.list, cursor => api.listAlerts({ cursor }), {
+  const list = usePagedQuery(keys.alerts.list, cursor => activity().list({ cursor }), {
     staleTime: 0,
   })
   const unread = useMemo(() => list.items.filter(alert => !alert.read), [list.items])

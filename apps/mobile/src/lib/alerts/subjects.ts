@@ -20,7 +20,11 @@ const subjects: Partial<Record<AlertKind, QueryKey>> = {
 }
 
 /** Brings an open screen up to date with the news in an alert. */
-export function refreshSubjectOf({ kind }: Alert): void {
+export function refreshSubjectOf({ kind, details }: Alert): void {
+  if (kind === 'comment' || kind === 'reply') {
+    void invalidate(keys.comments.of(details.postId))
+    void invalidate(keys.posts.detail(details.postId))
+  }
   const queryKey = subjects[kind]
   if (queryKey) void invalidate(queryKey)
 }

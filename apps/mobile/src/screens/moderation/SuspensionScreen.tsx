@@ -10,8 +10,8 @@ import { Section } from '../../components/ui/Section'
 import { Text } from '../../components/ui/Text'
 import { useSuspension } from '../../hooks/api/use-moderation'
 import { useFormat } from '../../hooks/use-format'
+import { useIsSuspended } from '../../hooks/use-is-suspended'
 import { openLink } from '../../lib/open-link'
-import { useMember } from '../../store/session'
 
 function Explanation() {
   const { t } = useTranslation()
@@ -49,7 +49,7 @@ export function SuspensionScreen() {
   const { t } = useTranslation()
   return (
     <Screen title={t('suspension.title')} scrolls>
-      {useMember()?.status === 'suspended' ? (
+      {useIsSuspended() ? (
         <Explanation />
       ) : (
         <EmptyState title={t('suspension.endedTitle')} body={t('suspension.endedBody')} />

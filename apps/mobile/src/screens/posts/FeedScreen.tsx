@@ -12,6 +12,7 @@ import { IconButton } from '../../components/ui/IconButton'
 import { Segmented } from '../../components/ui/Segmented'
 import { TabScreen } from '../../components/ui/TabScreen'
 import { useAsMember } from '../../hooks/use-as-member'
+import { useIsSuspended } from '../../hooks/use-is-suspended'
 import { useMember } from '../../store/session'
 
 const scopes: FeedScope[] = ['all', 'following']
@@ -20,6 +21,7 @@ export function FeedScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const asMember = useAsMember()
+  const isSuspended = useIsSuspended()
   const [chosenScope, setScope] = useState<FeedScope>('all')
   const scope = useMember() ? chosenScope : 'all'
 
@@ -68,7 +70,9 @@ export function FeedScreen() {
         />
       </View>
       <FeedList key={scope} scope={scope} empty={empty} />
-      <FloatingButton icon={PencilLine} label={t('posts.write')} onPress={compose} />
+      {!isSuspended && (
+        <FloatingButton icon={PencilLine} label={t('posts.write')} onPress={compose} />
+      )}
     </TabScreen>
   )
 }

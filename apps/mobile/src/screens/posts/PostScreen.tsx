@@ -8,6 +8,7 @@ import { CommentComposer, startReply } from '../../components/posts/CommentCompo
 import { CommentRow } from '../../components/posts/CommentRow'
 import { PostBones } from '../../components/posts/PostBones'
 import { PostCard } from '../../components/posts/PostCard'
+import { useScrollToComment } from '../../components/posts/use-scroll-to-comment'
 import { PagedList } from '../../components/ui/PagedList'
 import { QueryView, shownData } from '../../components/ui/QueryView'
 import { Screen } from '../../components/ui/Screen'
@@ -15,14 +16,18 @@ import { Section } from '../../components/ui/Section'
 import { Text } from '../../components/ui/Text'
 import { useComments, type ShownComment } from '../../hooks/api/use-comments'
 import { usePost } from '../../hooks/api/use-posts'
+import { useIsSuspended } from '../../hooks/use-is-suspended'
 
-export function PostScreen({ route }: StaticScreenProps<{ id: string }>) {
+/** An alert names the comment that it is about. */
+export function PostScreen({ route }: StaticScreenProps<{ id: string; commentId?: string }>) {
   const { t } = useTranslation()
-  const { id } = route.params
+  const { id, commentId } = route.params
+  const isSuspended = useIsSuspended()
   const query = usePost(id)
   const comments = useComments(id)
   const list = useRef<FlashListRef<ShownComment>>(null)
   const input = useRef<TextInput>(null)
+  const scrollToComment = useScrollToComment(list, comments, commentId)
 
   const reply = useCallback((comment: Comment) => {
     startReply(comment)
@@ -36,7 +41,8 @@ export function PostScreen({ route }: StaticScreenProps<{ id: string }>) {
     <Screen
       title={t('posts.title')}
       footer={
-        shownData(query) && <CommentComposer postId={id} inputRef={input} onQueued={showNewest} />
+        shownData(query) &&
+        !isSuspended && <CommentComposer postId={id} inputRef={input} onQueued={showNewest} />
       }
     >
       <QueryView
@@ -51,6 +57,7 @@ export function PostScreen({ route }: StaticScreenProps<{ id: string }>) {
           <PagedList
             list={comments}
             listRef={list}
+            onCommitLayoutEffect={scrollToComment}
             header={
               <View className="gap-1 pb-3">
                 <PostCard post={post} onComment={() => input.current?.focus()} />
@@ -58,7 +65,12 @@ export function PostScreen({ route }: StaticScreenProps<{ id: string }>) {
               </View>
             }
             renderItem={comment => (
-              <CommentRow comment={comment} postAuthorId={post.author.id} onReply={reply} />
+              <CommentRow
+                comment={comment}
+                postAuthorId={post.author.id}
+                isSought={comment.id === commentId}
+                onReply={isSuspended ? undefined : reply}
+              />
             )}
             empty={
               <Text color="muted" className="py-6 text-center">

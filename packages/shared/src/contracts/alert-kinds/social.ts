@@ -2,13 +2,21 @@ import { z } from 'zod'
 import { idField } from '../fields'
 import { defineAlertKind } from './kind'
 
-const commentDetails = z.object({ postId: idField, authorName: z.string(), text: z.string() })
+const commentDetails = z.object({
+  postId: idField,
+  commentId: idField,
+  authorName: z.string(),
+  text: z.string(),
+})
+
+const commentLink = ({ postId, commentId }: z.infer<typeof commentDetails>) =>
+  `/posts/${postId}?commentId=${commentId}`
 
 export const socialAlertKinds = {
   comment: defineAlertKind({
     toggle: 'comments',
     details: commentDetails,
-    link: ({ postId }) => `/posts/${postId}`,
+    link: commentLink,
     wording: {
       en: ({ authorName, text }) => ({ title: `${authorName} commented on your post`, body: text }),
       es: ({ authorName, text }) => ({
@@ -20,7 +28,7 @@ export const socialAlertKinds = {
   reply: defineAlertKind({
     toggle: 'comments',
     details: commentDetails,
-    link: ({ postId }) => `/posts/${postId}`,
+    link: commentLink,
     wording: {
       en: ({ authorName, text }) => ({ title: `${authorName} replied to you`, body: text }),
       es: ({ authorName, text }) => ({ title: `${authorName} te ha respondido`, body: text }),

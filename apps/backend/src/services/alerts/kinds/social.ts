@@ -3,7 +3,7 @@ import { visibleTo, type ViewerId } from '../../visibility'
 import type { AlertSources } from './source'
 
 const commentDetails = (recipient: ViewerId) => sql`
-  SELECT c.post_id AS "postId", actor.display_name AS "authorName", c.text
+  SELECT c.post_id AS "postId", c.id AS "commentId", actor.display_name AS "authorName", c.text
   FROM comments c JOIN posts p ON p.id = c.post_id
   WHERE c.id = alert.subject_id AND ${visibleTo(recipient, 'c')} AND ${visibleTo(recipient, 'p')}`
 
