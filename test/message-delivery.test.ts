@@ -132,6 +132,17 @@ it('still says "waiting" after being killed mid-request, and then sends once', a
   expect((await historyOf(phone)).texts).toEqual(['On my way'])
 })
 
+it('says why one new conversation too many is not sent', async () => {
+  const [maya, tom] = await pair()
+  for (let begun = 0; begun < 30; begun++)
+    await server.parts.limits.spend('newConversations', maya.id)
+  const phone = await openChatPhone(server.url, [maya, tom])
+  await phone.write('Hello')
+  await expect
+    .poll(phone.shown)
+    .toMatchObject([{ text: 'Hello', queued: { refusal: 'too_many_conversations' } }])
+})
+
 it('catches up on a deletion, a read mark and a clearing that it missed', async () => {
   const [maya, tom] = await pair()
   const phone = await openChatPhone(server.url, [maya, tom])

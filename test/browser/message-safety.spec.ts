@@ -28,6 +28,8 @@ test('acceptance 6: a blocked member’s message is refused, and the blocker’s
   await button(toms, 'Messages').click()
   await button(toms, /^Maya/).click()
   await expect(article(toms, 'Are you there?')).toBeVisible()
+  // Connecting after the block would close the conversation before he can write.
+  await expect.poll(() => server.parts.sockets.isHere(tom.id)).toBe(true)
 
   const mayas = await openApp({ as: maya })
   await expect(button(mayas, 'Messages, 3 unread')).toBeVisible()

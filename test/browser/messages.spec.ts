@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test'
 import type { Actor } from '@whiskerhood/dev-server/actors'
 import type { Sandbox } from '@whiskerhood/dev-server/sandbox'
+import { addListing } from '../../apps/backend/test/support/listings'
+import { addMessage } from '../../apps/backend/test/support/messages'
 import { chooseFromMenu, say, statusMark, threadOn, write } from './support/chat'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
@@ -91,6 +93,7 @@ test('nothing is read in the background, and a second phone agrees on the count'
   const [maya, tom] = await neighbours(server)
   await say(maya, tom, 'Any news?')
   const phone = await openApp({ as: maya, at: chatWith(tom) })
+  await expect.poll(() => server.parts.sockets.isHere(maya.id)).toBe(true)
   const tablet = await openApp({ as: maya })
   await expect(article(phone, 'Any news?')).toBeVisible()
 
@@ -164,12 +167,17 @@ test('older history loads without a jump, and a button leads back to the latest'
   await expect(button(page, 'Jump to latest')).toBeHidden()
 })
 
-test('a conversation opens at its first new message', async ({ server, openApp }) => {
+test('a conversation names its cat, and opens at its first new message', async ({
+  server,
+  openApp,
+}) => {
   const [maya, tom] = await neighbours(server)
-  await say(maya, tom, 'Tell me everything')
+  const { id: listingId } = await addListing(tom, { name: 'Mochi' })
+  await addMessage(maya, tom, { text: 'Tell me everything', listingId })
   for (let number = 1; number <= 25; number++) await say(tom, maya, `Part ${number}.`)
   const page = await openApp({ as: maya, at: '/messages' })
-  await button(page, /Tom.*25 unread/).click()
+  await button(page, /Tom.*About Mochi.*25 unread/).click()
+  await expect(button(page, 'Tom About Mochi')).toBeVisible()
   await expect(text(page, 'New messages')).toBeInViewport()
   await expect(button(page, 'Jump to latest')).toBeVisible()
   await write(page, 'Thank you')

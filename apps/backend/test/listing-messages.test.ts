@@ -30,6 +30,20 @@ it("carries a listing's card, until the listing or the message is deleted", asyn
   expect(items.map(message => message.listing)).toEqual([listing, null, null])
 })
 
+it('takes as its topic the last listing whose card the reader can still see', async () => {
+  const [maya, tom] = [await server.member(), await server.member()]
+  const ask = async (name: string) => write(tom, maya, (await addListing(maya, { name })).id)
+  const topicFor = async ({ api }: Actor) => (await api.listConversations({})).items[0].topic?.name
+  const { conversationId, seq } = await ask('Mochi')
+  const { id } = await ask('Bean')
+  await write(maya, tom)
+  expect(await topicFor(maya)).toBe('Bean')
+
+  await tom.api.deleteMessage({ id })
+  await tom.api.clearConversation({ conversationId, seq })
+  expect([await topicFor(maya), await topicFor(tom)]).toEqual(['Mochi', undefined])
+})
+
 it('still sends the words when one of the two may not see the listing', async () => {
   const [maya, tom] = [await server.member(), await server.member()]
   const { id } = await addListing(maya)

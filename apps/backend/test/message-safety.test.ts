@@ -31,12 +31,15 @@ describe('a block', () => {
     expect((await maya.api.listConversations({})).items).toMatchObject([
       { blockedBy: 'you', unreadCount: 0 },
     ])
+    const unread = async () => (await maya.api.listConversations({ scope: 'unread' })).items
+    expect(await unread()).toEqual([])
     expect((await conversationOf(tom, maya)).blockedBy).toBe('them')
     expect((await tom.api.listMessages({ conversationId })).items).toHaveLength(1)
     expect(await outcomeOf(report(maya, 'message', id))).toBe('ok')
 
     await maya.api.unblockMember({ id: tom.id })
     expect((await addMessage(tom, maya)).seq).toBe(2)
+    expect(await unread()).toMatchObject([{ unreadCount: 1 }])
   })
 
   it('lets no conversation begin', async () => {

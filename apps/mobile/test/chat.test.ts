@@ -56,6 +56,11 @@ it.each([
   expect(unansweredOpening(toRows(thread, []))?.id).toBe(id)
 })
 
+it('offers a message for reporting only once', () => {
+  const thread = threadOf(message(1), { ...message(2), hidden: true })
+  expect(unansweredOpening(toRows(thread, []))?.id).toBe('m1')
+})
+
 it('saves the end of the twenty latest conversations, within a size that any phone stores', async () => {
   const { store: phone, values } = createMemoryStore()
   const { signal } = new AbortController()

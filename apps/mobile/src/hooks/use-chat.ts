@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { MemberSummary } from '@whiskerhood/shared'
 import { useStore } from 'zustand'
 import type { ChatState } from '../lib/chat/chat-store'
+import { topicOf } from '../lib/chat/thread'
 import type { ShownCard } from '../lib/listings/card'
 import { currentAccount, useAccount, useSession } from '../store/session'
 import { useAsMember } from './use-as-member'
@@ -18,8 +19,7 @@ export const cardDraftKey = (memberId: string) => `${messageDraftKey(memberId)}/
 
 /** Puts a listing's card on the next message, unless the two are already talking about it. */
 function raiseListing(memberId: string, listing: ShownCard): void {
-  const messages = currentAccount().chat.store.threadOf(memberId)?.messages ?? []
-  const topic = messages.flatMap(message => message.listing ?? []).at(-1)
+  const topic = topicOf(currentAccount().chat.store.threadOf(memberId))
   saveDraft(cardDraftKey(memberId), topic?.id === listing.id ? undefined : listing)
 }
 

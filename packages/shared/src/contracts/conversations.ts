@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { EndpointGroup } from './endpoint'
 import { idField, instantField } from './fields'
+import { listingCardSchema } from './listings'
 import { memberSummarySchema } from './members'
 import { messageSchema, seqField } from './messages'
 import { pageInput, pageOf } from './paging'
@@ -12,6 +13,7 @@ const conversationSchema = z
     following: z.boolean().meta({ description: 'Whether you follow that member.' }),
     blockedBy: z.enum(['you', 'them']).nullable(),
     muted: z.boolean(),
+    topic: listingCardSchema.nullable().meta({ description: 'The last listing that came up.' }),
     lastMessage: messageSchema.nullable(),
     lastMessageAt: instantField.nullable(),
     unreadCount: z.int(),

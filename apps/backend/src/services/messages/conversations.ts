@@ -2,10 +2,11 @@ import type { Conversation, Input, Page } from '@whiskerhood/shared'
 import sql, { empty } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { newestFirst, paging } from '../../db/paging'
+import { listingCardOf } from '../listings/columns'
 import { conversationsAbout } from '../listings/in-messages'
 import { memberSummaryOf } from '../members/summary'
 import { memberExists, memberVisibleTo } from '../visibility'
-import { isUnread, messageColumns } from './columns'
+import { hasContentFor, isUnread, messageColumns } from './columns'
 
 /** Reads `c` (id, other_id, last_seq, last_message_at, revision) and the viewer's row `mine`. */
 function conversationColumns(viewerId: string) {
@@ -22,6 +23,12 @@ function conversationColumns(viewerId: string) {
       WHERE blocker_id = ${viewerId} AND blocked_id = c.other_id), 'them') END AS "blockedBy",
     CASE WHEN c.last_seq > mine.read_seq AND ${isOpen}
       THEN (SELECT count(*) FROM messages m WHERE ${isUnread}) ELSE 0 END AS "unreadCount",
+    (SELECT ${listingCardOf(viewerId, 'raised.listing_id')} FROM (
+      -- Not ORDER BY … LIMIT 1, which would walk a long history back to its first message.
+      SELECT (array_agg(m.listing_id ORDER BY m.seq DESC))[1] AS listing_id FROM messages m
+      WHERE m.conversation_id = c.id AND m.listing_id IS NOT NULL
+        AND m.seq > mine.cleared_seq AND ${hasContentFor(viewerId)}
+    ) raised) AS topic,
     (SELECT row_to_json(latest) FROM (
       SELECT ${messageColumns(viewerId)} FROM messages m
       WHERE m.conversation_id = c.id AND m.seq = c.last_seq AND c.last_seq > mine.cleared_seq
@@ -36,6 +43,8 @@ export async function listConversations(
   { scope, listingId, ...input }: Input<'listConversations'>
 ): Promise<Page<Conversation>> {
   const page = paging<Listed>(newestFirst('c.last_message_at', 'c.id', 'lastMessageAt'), input)
+  const hasUnread = sql`EXISTS (SELECT FROM messages m WHERE ${isUnread})
+    AND ${memberVisibleTo(viewerId, 'c.other_id')}`
   // Sorted before the join, so that the join stops once the page is full.
   const conversations = await db.all<Listed>(sql`
     SELECT ${conversationColumns(viewerId)}
@@ -47,7 +56,7 @@ export async function listConversations(
     ) c
     JOIN conversation_members mine ON mine.conversation_id = c.id AND mine.member_id = c.member_id
     WHERE c.last_seq > mine.cleared_seq AND ${memberExists('c.other_id')}
-      ${scope === 'unread' ? sql`AND EXISTS (SELECT FROM messages m WHERE ${isUnread})` : empty}
+      ${scope === 'unread' ? sql`AND ${hasUnread}` : empty}
       ${listingId ? sql`AND c.id IN (${conversationsAbout(listingId)})` : empty}
     ORDER BY ${page.orderBy} LIMIT ${page.size}`)
   return page.toPage(conversations)

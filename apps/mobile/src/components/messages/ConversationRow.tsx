@@ -6,12 +6,14 @@ import { messageDraftKey, useIsTyping, useOpenConversation } from '../../hooks/u
 import { useDraft } from '../../hooks/use-draft'
 import { useTimeAgo } from '../../hooks/use-time-ago'
 import { summaryOf } from '../../lib/chat/summary'
+import { PhotoImage } from '../photos/PhotoImage'
 import { Avatar } from '../ui/Avatar'
 import { Card } from '../ui/Card'
 import { CountBadge } from '../ui/CountBadge'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { StatusMark } from './StatusMark'
+import { TopicLine } from './TopicLine'
 
 interface Props {
   conversation: ListedConversation
@@ -41,7 +43,7 @@ function LastLine({ conversation: { member, last, unreadCount } }: Props) {
 }
 
 export function ConversationRow({ conversation }: Props) {
-  const { member, last, unreadCount: count, muted } = conversation
+  const { member, topic, last, unreadCount: count, muted } = conversation
   const { t } = useTranslation()
   const openConversation = useOpenConversation()
   const timeAgo = useTimeAgo(last.sentAt)
@@ -53,7 +55,14 @@ export function ConversationRow({ conversation }: Props) {
         onPress={() => openConversation(member)}
         className="flex-row items-center gap-3 p-3 active:bg-tint"
       >
-        <Avatar member={member} />
+        <View>
+          <Avatar member={member} />
+          {topic?.photo && (
+            <View className="absolute -bottom-4 -right-1.5 h-7 w-7 overflow-hidden rounded-tag border-2 border-card bg-track">
+              <PhotoImage photo={topic.photo} />
+            </View>
+          )}
+        </View>
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
             <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
@@ -63,6 +72,7 @@ export function ConversationRow({ conversation }: Props) {
               {timeAgo}
             </Text>
           </View>
+          {topic && <TopicLine topic={topic} />}
           <View className="flex-row items-center gap-1.5">
             <LastLine conversation={conversation} />
             {muted && (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import type { Threads } from '../../lib/chat/chat-store'
 import { showMessages, type QueuedMessage, type ShownMessage } from '../../lib/chat/shown-messages'
-import { unreadCountOf, type Thread } from '../../lib/chat/thread'
+import { topicOf, unreadCountOf, type Thread } from '../../lib/chat/thread'
+import type { ShownCard } from '../../lib/listings/card'
 import { currentAccount, useAccount } from '../../store/session'
 import { useChat } from '../use-chat'
 import { useQueued } from '../use-outbox'
@@ -14,6 +15,7 @@ import type { PagedQuery } from './use-paged-query'
 export interface ListedConversation {
   id: string
   member: MemberSummary
+  topic?: ShownCard | null
   last: ShownMessage
   unreadCount: number
   muted: boolean
@@ -30,22 +32,28 @@ function listConversations(threads: Threads, queued: QueuedMessage[]): ListedCon
       const thread = threads[id]
       const unsent = queued.filter(({ payload }) => payload.recipient.id === id)
       const last = showMessages(thread, unsent).at(-1)
+      if (!last) return []
       const muted = thread?.conversation.muted ?? false
-      return last ? { id, member, last, unreadCount: unreadCountOf(thread), muted } : []
+      return { id, member, topic: topicOf(thread), last, unreadCount: unreadCountOf(thread), muted }
     })
     .sort((a, b) => Date.parse(b.last.sentAt) - Date.parse(a.last.sentAt))
 }
 
+/** The conversations that the phone holds, the latest first. It fetches nothing. */
+export function useHeldConversations(): ListedConversation[] {
+  const threads = useChat(state => state.threads)
+  const queued = useQueued('message')
+  return useMemo(() => listConversations(threads, queued), [threads, queued])
+}
+
 export function useConversations(): PagedQuery<ListedConversation> {
   const { list, resume } = useAccount().chat
-  const threads = useChat(state => state.threads)
   const { isLoaded, nextCursor, error } = useChat(state => state.list)
-  const queued = useQueued('message')
   useEffect(resume, [resume])
 
   const hasMore = nextCursor !== null
   return {
-    items: useMemo(() => listConversations(threads, queued), [threads, queued]),
+    items: useHeldConversations(),
     isLoaded,
     error: !isLoaded || hasMore ? error : null,
     hasMore,

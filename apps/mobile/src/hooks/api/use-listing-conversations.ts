@@ -3,7 +3,7 @@ import { api } from '../../lib/api'
 import { keys } from '../../lib/queries/keys'
 import { invalidate } from '../../lib/queries/query-client'
 import { useAccount } from '../../store/session'
-import { useConversations, type ListedConversation } from './use-conversations'
+import { useHeldConversations, type ListedConversation } from './use-conversations'
 import { usePagedQuery, type PagedQuery } from './use-paged-query'
 
 const CONVERSATIONS_AT_A_TIME = 5
@@ -33,7 +33,9 @@ export function useListingConversations(listingId: string): PagedQuery<ListedCon
     [socket, listingId]
   )
 
-  const isAbout = ({ member }: ListedConversation) =>
-    members.items.some(({ id }) => id === member.id)
-  return { ...members, items: useConversations().items.filter(isAbout) }
+  // They stand under their listing, so no row needs to name it.
+  const items = useHeldConversations()
+    .filter(({ member }) => members.items.some(({ id }) => id === member.id))
+    .map(conversation => ({ ...conversation, topic: null }))
+  return { ...members, items }
 }

@@ -8,6 +8,7 @@ export const conversations = {
   new: 'New message',
   search: 'Search people',
   whoTitle: 'Who is it for?',
+  about: 'About {{name}}',
   typing: 'typing…',
   draft: 'Draft: {{text}}',
   mute: 'Mute conversation',

@@ -8,6 +8,7 @@ export const conversations = {
   new: 'Nuevo mensaje',
   search: 'Buscar personas',
   whoTitle: '¿Para quién es?',
+  about: 'Sobre {{name}}',
   typing: 'escribiendo…',
   draft: 'Borrador: {{text}}',
   mute: 'Silenciar la conversación',

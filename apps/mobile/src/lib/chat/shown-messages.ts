@@ -1,8 +1,16 @@
-import { localDay, type Day, type MemberSummary, type Message } from '@whiskerhood/shared'
+import {
+  DELETED_MESSAGE_DAYS,
+  localDay,
+  type Day,
+  type MemberSummary,
+  type Message,
+} from '@whiskerhood/shared'
 import type { ShownCard } from '../listings/card'
 import type { Queued } from '../outbox/write'
 import type { AnyPhoto } from '../photos/local-photos'
 import { hasOlder, isIncoming, type Thread } from './thread'
+
+const REPORTABLE_FOR_MS = DELETED_MESSAGE_DAYS * 24 * 60 * 60 * 1000
 
 /** What a message holds, whether it is still on the phone or already on the server. */
 interface MessageContent {
@@ -76,9 +84,15 @@ export function toRows(
   })
 }
 
-/** The other member's latest message, as long as none of theirs has been answered. */
+export const isReportable = ({ status, hidden, deletedAt }: ShownMessage) =>
+  status === 'received' &&
+  !hidden &&
+  (!deletedAt || Date.now() - Date.parse(deletedAt) <= REPORTABLE_FOR_MS)
+
+/** While none of the other member's messages has an answer: the latest, a reportable one first. */
 export function unansweredOpening(messages: ShownMessage[]): ShownMessage | undefined {
   const isTheirs = ({ status }: ShownMessage) => status === 'received'
   const sinceTheirFirst = messages.slice(Math.max(0, messages.findIndex(isTheirs)))
-  return sinceTheirFirst.every(isTheirs) ? sinceTheirFirst.at(-1) : undefined
+  if (!sinceTheirFirst.every(isTheirs)) return undefined
+  return sinceTheirFirst.filter(isReportable).at(-1) ?? sinceTheirFirst.at(-1)
 }

@@ -65,6 +65,10 @@ export const hasOlder = ({ messages: [first], conversation }: Thread) =>
 export const isIncoming = ({ conversation }: Thread, message: Message) =>
   message.senderId === conversation.member.id
 
+/** The last listing that came up. Its message may be older than any that the phone holds. */
+export const topicOf = (thread: Thread | undefined) =>
+  thread?.messages.flatMap(message => message.listing ?? []).at(-1) ?? thread?.conversation.topic
+
 /** The server's count, brought up to date with what has arrived and been read since. */
 export function unreadCountOf(thread: Thread | undefined): number {
   if (!thread || thread.conversation.blockedBy) return 0

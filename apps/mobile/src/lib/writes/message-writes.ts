@@ -1,4 +1,4 @@
-import { hasErrorCode, type Sent } from '@whiskerhood/shared'
+import { ApiError, hasErrorCode, type Sent } from '@whiskerhood/shared'
 import type { OutgoingMessage } from '../chat/shown-messages'
 import { defineWrite } from '../outbox/write'
 import { forgetMember } from '../queries/member-cache'
@@ -33,6 +33,11 @@ export const createMessageWrites = ({
         if (hasErrorCode(error, 'blocked')) {
           chat.recheck(recipient.id)
           await forgetMember(recipient.id)
+        }
+        // The limit on new conversations can mean an hour, which "Waiting" would not explain.
+        const isFirst = !chat.store.threadOf(recipient.id)?.messages.length
+        if (isFirst && hasErrorCode(error, 'rate_limited')) {
+          throw new ApiError('too_many_conversations', { cause: error })
         }
         throw error
       }

@@ -15,13 +15,15 @@ import { EmptyState } from '../../components/ui/EmptyState'
 import { ErrorState } from '../../components/ui/ErrorState'
 import { Screen } from '../../components/ui/Screen'
 import { useConversation } from '../../hooks/api/use-messages'
+import { useIsSuspended } from '../../hooks/use-is-suspended'
 import { unansweredOpening, type MessageRow } from '../../lib/chat/shown-messages'
-import { hasOlder } from '../../lib/chat/thread'
+import { hasOlder, topicOf } from '../../lib/chat/thread'
 
 export function ConversationScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const { t } = useTranslation()
   const memberId = route.params.memberId.toLowerCase()
   const { member, thread, rows, isLoading, error, retry } = useConversation(memberId)
+  const isSuspended = useIsSuspended()
   const list = useRef<FlashListRef<MessageRow>>(null)
 
   if (!member || (!thread && rows.length === 0 && hasErrorCode(error, 'not_found'))) {
@@ -43,17 +45,19 @@ export function ConversationScreen({ route }: StaticScreenProps<{ memberId: stri
 
   return (
     <Screen
-      title={<ConversationTitle member={member} isBlocked={isBlocked} />}
+      title={<ConversationTitle member={member} topic={topicOf(thread)} isBlocked={isBlocked} />}
       actions={thread && <ConversationMenuButton thread={thread} />}
       footer={
         conversation?.blockedBy ? (
           <BlockedNotice conversation={conversation} />
         ) : (
-          <MessageComposer
-            recipient={member}
-            conversationId={thread?.messages[0]?.conversationId}
-            onQueued={showLatest}
-          />
+          !isSuspended && (
+            <MessageComposer
+              recipient={member}
+              conversationId={thread?.messages[0]?.conversationId}
+              onQueued={showLatest}
+            />
+          )
         )
       }
     >
@@ -61,7 +65,7 @@ export function ConversationScreen({ route }: StaticScreenProps<{ memberId: stri
         <MessageBones />
       ) : rows.length > 0 ? (
         <>
-          {opening && <StrangerNotice member={member} messageId={opening.id} />}
+          {opening && <StrangerNotice member={member} message={opening} />}
           <MessageList
             memberId={memberId}
             rows={rows}
