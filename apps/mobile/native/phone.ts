@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import Constants from 'expo-constants'
 import * as SecureStore from 'expo-secure-store'
 import { cssInterop } from 'nativewind'
-import { Appearance, BackHandler, Platform, Share } from 'react-native'
+import { AccessibilityInfo, Appearance, BackHandler, Platform, Share } from 'react-native'
 import type { Device } from '../src/device/device'
 import { loadBreedModel } from './breed-model'
 import { DatePicker } from './DatePicker'
@@ -22,7 +22,11 @@ export const phone: Device = {
   serverUrl: new URL(serverUrl).origin,
   secrets: {
     get: SecureStore.getItemAsync,
-    set: SecureStore.setItemAsync,
+    // iOS may start the app while the phone is locked, and must not copy the token to another.
+    set: (key, value) =>
+      SecureStore.setItemAsync(key, value, {
+        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      }),
     remove: SecureStore.deleteItemAsync,
   },
   loadBreedModel,
@@ -30,6 +34,9 @@ export const phone: Device = {
   photoFiles,
   clearPhotoCaches,
   push,
+  // Without these options, VoiceOver drops it when the focus moves.
+  announce: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true, priority: 'high' }),
   // Android ignores `url`, so a link goes inside the message.
   share: message => Share.share({ message }),
   setSystemTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

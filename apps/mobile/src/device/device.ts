@@ -23,6 +23,8 @@ export interface Device {
   /** Removes the copies of photos that the picker, the camera and the image views keep. */
   clearPhotoCaches?: () => Promise<void>
   push: PushChannel
+  /** Has the screen reader say this, after what it is saying. */
+  announce: (text: string) => void
   /** Opens the system's share sheet. */
   share: (text: string) => Promise<unknown>
   /** Makes the keyboard, pickers and other parts that the system draws follow the app's theme. */

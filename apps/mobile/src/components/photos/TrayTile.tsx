@@ -35,6 +35,7 @@ export function TrayTile({ photo, number, onPress, onRemove }: Props) {
 
       {fraction !== undefined && (
         <View
+          accessible
           role="progressbar"
           aria-label={t('photos.uploading', { number })}
           aria-valuenow={percent}
