@@ -44,6 +44,15 @@ it('passes a claim on, with the address if its sender chose so', async () => {
   ])
 })
 
+it('warns before a claim goes with no way to reply', async () => {
+  const { visit } = await search('stray')
+  const isWarned = async (typed: Record<string, string>) =>
+    (await visit(typed).sendDetails()).html.includes('no way to reach you')
+  expect(await isWarned({ phone: '' })).toBe(true)
+  expect(await isWarned({ phone: '07700900123' })).toBe(false)
+  expect(await isWarned({ sharesEmail: 'on' })).toBe(false)
+})
+
 it('keeps the words and the photo through a wrong number and a wrong code', async () => {
   const { visit } = await search()
   const refused = await visit({ note: '<b>On the wall</b>', phone: '123' }).sendDetails(photo)

@@ -57,8 +57,10 @@ const times = minutesAgoChoices.map(minutes => ({
 
 /** What the templates need to draw the form. Its id makes sending it twice harmless. */
 export function blankSightingForm(listingId: string, kind: Appeal['kind']) {
-  const wording = kind === 'stray' ? claimWording : sightingWording
+  const isClaim = kind === 'stray'
+  const wording = isClaim ? claimWording : sightingWording
   return {
+    isClaim,
     title: wording.title,
     wording,
     times,
