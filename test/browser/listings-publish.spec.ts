@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test'
 import { addDays, snapToGrid, today } from '@whiskerhood/shared'
 import { addPhoto } from '../../apps/backend/test/support/calls'
 import { addCat } from '../../apps/backend/test/support/cats'
@@ -49,7 +50,9 @@ test('an adoption, from the listing to the new home', async ({ server, openApp }
   await write(priya, 'She is yours.')
   await expect(article(tom, 'She is yours.')).toBeVisible()
   await openListing(priya, 'Clover')
+  await expect(button(priya, /Tom.*She is yours/)).toBeVisible()
   await button(priya, 'Mark as adopted').click()
+  await expect(priya.getByRole('dialog')).toContainText('Has Clover been adopted?')
   await answerDialog(priya, 'Mark as adopted')
   await expect(text(priya, 'This cat has a home.')).toBeVisible()
 
@@ -68,16 +71,24 @@ test("a guest's report survives a restart and is published by signing in", async
   openApp,
 }) => {
   const maya = await server.member()
-  const page = await openApp({ at: '/publish/missing', location: bristol })
+  const page = await openApp({ at: '/listings', location: bristol })
+  await button(page, 'My cat is missing').click()
   await fillListing(page, 'Slipped out an hour ago.')
-  await page.reload()
+  await expect.poll(async () => (await storedData(page)).values).toContain('Bristol')
+  await page.goto('/listings')
+  await button(page, /^Missing cat.*Draft, not published/).click()
   await expect(field(page, 'Description')).toHaveValue('Slipped out an hour ago.')
 
+  const uploads: Route[] = []
+  await page.route('**/api/v1/photos*', upload => uploads.push(upload))
   await button(page, 'Sign in and publish').click()
   const request = page.waitForRequest(
     sent => sent.method() === 'POST' && sent.url().endsWith('/listings')
   )
   await enterMailedCode(page, server, maya.email)
+  await expect(text(page, 'Sending photos')).toBeVisible()
+  await expect.poll(() => uploads.length).toBe(1)
+  await uploads[0].continue()
   expect((await request).postDataJSON()).toMatchObject(snapToGrid(bristol))
   await expect
     .poll(async () => (await maya.api.listMyListings({})).items)
@@ -88,6 +99,40 @@ test("a guest's report survives a restart and is published by signing in", async
       values: expect.not.stringContaining('/drafts/'),
       photoFiles: 0,
     })
+
+  await button(page, 'Done').click()
+  await button(page, 'Mark as found').waitFor()
+  await button(page, 'Back').click()
+  await expect(article(page, 'Slipped out')).toContainText('under 1 km')
+})
+
+test('a littermate starts with the place and contact of the last listing', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ as: await server.member(), at: '/publish/adoption' })
+  await fillListing(page, 'One of five.')
+  await field(page, 'Area').fill('Easton')
+  await option(page, 'Phone').click()
+  await field(page, 'Phone number').fill('07700900123')
+  await button(page, 'Publish').click()
+  await button(page, 'Mark as adopted').waitFor()
+
+  await page.goto('/profile/listings')
+  async function begin(kind: string) {
+    await button(page, 'Add a listing').click()
+    await button(page, kind).click()
+  }
+  await begin('List a cat for adoption')
+  await expect(field(page, 'Area')).toHaveValue('Easton')
+  await expect(field(page, 'Phone number')).toHaveValue('07700900123')
+  await expect(field(page, 'Description')).toHaveValue('')
+  await option(page, 'Female').click()
+  await button(page, 'Cancel').click()
+  await expect(page.getByRole('article')).toHaveText([/Needs a home/])
+
+  await begin('Report a missing cat')
+  await expect(option(page, 'Messages in the app')).toBeChecked()
 })
 
 test('a bad number, day or pin is explained at its field, and the rest kept', async ({

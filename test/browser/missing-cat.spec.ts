@@ -50,6 +50,7 @@ test('a missing cat, from the report to the homecoming', async ({ server, openAp
   await test.step('the neighbour sees the cat too, and the two talk', async () => {
     await button(priya, 'I saw this cat').click()
     await button(priya, 'Use my location').click()
+    await button(priya, /^Near Bristol/).waitFor()
     await field(priya, 'Note (optional)').fill('Under our decking')
     await button(priya, 'Send to the owner').click()
     await expect(button(maya, 'Sighting 2')).toBeVisible()

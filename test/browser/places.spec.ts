@@ -12,7 +12,6 @@ test('while location is slow, a pin dropped on a dragged map is remembered', asy
   const page = await openApp({ at: '/listings', location: 'slow' })
   await button(page, 'Use my location').click()
   await button(page, 'Drop a pin').click()
-  await button(page, 'Search for a city').click()
   await field(page, 'Search for a city').fill('keynsham')
   await button(page, /^Keynsham/).click()
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import { button, catPhotos, field, option, pickFromGallery } from './screen'
 
 /** From the tab's prompt for a place, to the listings around the phone. */
@@ -16,5 +16,5 @@ export async function fillListing(page: Page, description: string) {
   await button(page, 'Remove photo 1').waitFor()
   await field(page, 'Description').fill(description)
   await button(page, 'Use my location').click()
-  await field(page, 'Area').waitFor()
+  await expect(field(page, 'Area')).toHaveValue('Bristol')
 }

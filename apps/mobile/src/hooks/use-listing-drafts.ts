@@ -1,8 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import type { ListingKind } from '@whiskerhood/shared'
+import { today, type ListingKind } from '@whiskerhood/shared'
 import { useStore } from 'zustand'
 import { i18n } from '../i18n'
-import { draftOf, emptyDraft, isWorthKeeping, type ListingDraft } from '../lib/listings/form'
+import {
+  draftOf,
+  emptyDraft,
+  isWorthKeeping,
+  type ListingDraft,
+  type SendableListing,
+} from '../lib/listings/form'
 import { isLocal } from '../lib/photos/local-photos'
 import { confirm } from '../store/overlays'
 import { currentAccount, useAccount } from '../store/session'
@@ -10,6 +16,25 @@ import { saveDraft } from './use-draft'
 import type { QueuedWrite } from './use-outbox'
 
 const PREFIX = 'listing/'
+const LITTER_KEY = 'litter'
+
+interface Litter {
+  day: string
+  shared: Pick<ListingDraft, 'pin' | 'areaLabel' | 'contactMode' | 'phone'>
+}
+
+/** Cats that are put up for adoption on one day mostly share a home, and a way to reach it. */
+export function noteForLittermates(listing: SendableListing): void {
+  const { kind, lat, lng, areaLabel, contactMode, phone } = listing
+  const shared = { pin: { lat, lng }, areaLabel, contactMode, phone }
+  if (kind === 'adoption') saveDraft(LITTER_KEY, { day: today(), shared } satisfies Litter)
+}
+
+export function startingDraft(kind: ListingKind): ListingDraft {
+  const litter = currentAccount().drafts.store.getState()[LITTER_KEY] as Litter | undefined
+  const isLittermate = kind === 'adoption' && litter?.day === today()
+  return { ...emptyDraft(kind), ...(isLittermate && litter.shared) }
+}
 
 /** There is one draft of each kind, and one more for each cat or listing that was copied from. */
 export interface DraftName {
@@ -24,7 +49,7 @@ const readListingDraft = (name: DraftName) =>
 
 export function hasListingDraft(name: DraftName): boolean {
   const draft = readListingDraft(name)
-  return draft !== undefined && isWorthKeeping(draft)
+  return draft !== undefined && isWorthKeeping(draft, startingDraft(draft.kind))
 }
 
 export function discardListingDraft(name: DraftName): void {
@@ -53,7 +78,7 @@ export function useListingDrafts() {
   const drafts = useStore(useAccount().drafts.store)
   return Object.entries(drafts).flatMap(([key, value]) => {
     const draft = key.startsWith(PREFIX) && (value as ListingDraft | undefined)
-    if (!draft || !isWorthKeeping(draft)) return []
+    if (!draft || !isWorthKeeping(draft, startingDraft(draft.kind))) return []
     return { key, draft, name: { kind: draft.kind, copyOf: key.split('/')[2] } }
   })
 }
@@ -67,8 +92,7 @@ export function useOpenCopy() {
   ) => {
     if (!hasListingDraft(name)) {
       discardListingDraft(name)
-      const empty = emptyDraft(name.kind)
-      saveDraft(draftKeyOf(name), { ...empty, ...(await copy()) })
+      saveDraft(draftKeyOf(name), { ...startingDraft(name.kind), ...(await copy()) })
     }
     navigation.navigate('ListingForm', name)
   }

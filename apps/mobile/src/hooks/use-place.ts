@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { distanceKm, type Point } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
 import { useDevice } from '../device/device'
 import { nameOfPlace } from '../lib/places/cities'
-import type { City } from '../lib/places/city-list'
 import { locate } from '../lib/places/locate'
 import { keys } from '../lib/queries/keys'
-import { usePlaceRequests, type PinRequest } from '../store/place-requests'
 import { changeSettings, useSettings, type Place } from '../store/settings'
 import { useFormat } from './use-format'
 import { useLanguage } from './use-language'
 import { useLocate } from './use-locate'
+import { usePlacePickers } from './use-place-pickers'
 
 const POSITION_LASTS_MS = 5 * 60 * 1000
 
@@ -24,19 +22,9 @@ export const useHasMap = () => useDevice().MapView !== null
 const setPlace = ({ lat, lng }: Point, source: Place['source'], name = nameOfPlace({ lat, lng })) =>
   changeSettings({ place: { lat, lng, source, name } })
 
-/** Opens the screens on which a city is chosen or a pin is dropped. */
-export function usePlacePickers() {
-  const navigation = useNavigation()
-  return {
-    pickCity: (onPick: (city: City) => void) => {
-      usePlaceRequests.setState({ city: { onPick } })
-      navigation.navigate('City')
-    },
-    pickPin: (request: PinRequest) => {
-      usePlaceRequests.setState({ pin: request })
-      navigation.navigate('Pin')
-    },
-  }
+/** Spares someone who has just placed a pin the question of where to look. */
+export function setPlaceIfNone(pin: Point): void {
+  if (!useSettings.getState().place) setPlace(pin, 'pin')
 }
 
 export type PlaceChoice = ReturnType<typeof usePlaceChoice>

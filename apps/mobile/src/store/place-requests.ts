@@ -1,11 +1,10 @@
-import type { Point } from '@whiskerhood/shared'
+import type { Area, Point } from '@whiskerhood/shared'
 import { create } from 'zustand'
 import type { City } from '../lib/places/city-list'
 
 export interface PinRequest {
   pin: Point | null
-  /** Where the map opens while there is no pin. By default, at the remembered place. */
-  near?: Point
+  startsAt: Area
   /** Draws a circle of this radius around the pin's snapped point. */
   circleKm?: number
   onPick: (pin: Point) => void

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useFreshPlace, usePlace, usePlaceChoice } from '../../hooks/use-place'
 import type { Place } from '../../store/settings'
 import { EmptyState } from '../ui/EmptyState'
@@ -10,11 +10,13 @@ import { PlaceButtons } from './PlaceButtons'
 interface Props {
   /** One sentence on what the place is needed for. */
   why: string
+  /** What can be done without a place. It stands above the question. */
+  header?: ReactNode
   children: (place: Place) => ReactNode
 }
 
 /** Asks where to look, until there is a remembered place. */
-export function PlaceGate({ why, children }: Props) {
+export function PlaceGate({ why, header, children }: Props) {
   const { t } = useTranslation()
   const place = usePlace()
   const choice = usePlaceChoice()
@@ -23,6 +25,7 @@ export function PlaceGate({ why, children }: Props) {
   if (place) return children(place)
   return (
     <ScrollView contentContainerClassName="grow pb-14">
+      {header && <View className="px-4 pt-2">{header}</View>}
       <EmptyState title={t('places.title')} body={why}>
         <PlaceButtons {...choice} />
         <Text variant="caption" color="muted" className="text-center">

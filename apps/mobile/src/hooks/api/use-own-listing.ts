@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import type { ListingEnding, ListingKind } from '@whiskerhood/shared'
+import type { ListingEnding, ListingHead } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import { draftOf, emptyDraft, type SendableListing } from '../../lib/listings/form'
@@ -34,12 +34,12 @@ export function useEditListing() {
   )
 }
 
-export function useEndListing(id: string, status: ListingEnding) {
+export function useEndListing({ id, name }: ListingHead, status: ListingEnding) {
   const { t } = useTranslation()
   const label = t(`myListings.endings.${status}.action`)
   const action = useAction(async () => storeListing(await api.setListingStatus({ id, status })), {
     question: {
-      title: t(`myListings.endings.${status}.question`),
+      title: t(`myListings.endings.${status}.question`, { name: name ?? t('myListings.thisCat') }),
       body: t('myListings.endBody'),
       confirmLabel: label,
     },
@@ -48,7 +48,7 @@ export function useEndListing(id: string, status: ListingEnding) {
   return { label, ...action }
 }
 
-export function useListAgain(id: string, kind: ListingKind) {
+export function useListAgain({ id, kind }: ListingHead) {
   const openCopy = useOpenCopy()
   return useAction(() =>
     openCopy({ kind, copyOf: id }, async () => {
@@ -60,7 +60,7 @@ export function useListAgain(id: string, kind: ListingKind) {
   )
 }
 
-export function useDeleteListing(id: string, kind: ListingKind) {
+export function useDeleteListing({ id, kind, name }: ListingHead) {
   const { t } = useTranslation()
   return useAction(
     async () => {
@@ -70,7 +70,7 @@ export function useDeleteListing(id: string, kind: ListingKind) {
     },
     {
       question: {
-        title: t('myListings.deleteTitle'),
+        title: t('myListings.deleteTitle', { name: name ?? t('myListings.thisCat') }),
         body: t('myListings.deleteBody'),
         confirmLabel: t('common.delete'),
         isDestructive: true,

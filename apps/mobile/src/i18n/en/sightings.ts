@@ -56,8 +56,6 @@ export const nextSteps = {
   title: 'What to do next',
   published:
     'Your report is live, and neighbours with alerts on are being told. Each sighting will reach you here and by e-mail.',
-  unsent:
-    'Your report is saved on this phone, but nobody can see it yet. You can share it and print the poster once it is sent.',
   spread: 'Spread the word',
   poster: 'Print the poster',
   look: 'Where to look first',

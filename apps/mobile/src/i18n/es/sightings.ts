@@ -59,8 +59,6 @@ export const nextSteps = {
   title: 'Qué hacer ahora',
   published:
     'Tu anuncio está publicado y estamos avisando a los vecinos con alertas activas. Cada avistamiento te llegará aquí y por correo.',
-  unsent:
-    'Tu anuncio está guardado en este teléfono, pero aún no lo ve nadie. Podrás compartirlo e imprimir el cartel cuando se envíe.',
   spread: 'Corre la voz',
   poster: 'Imprimir el cartel',
   look: 'Dónde buscar primero',

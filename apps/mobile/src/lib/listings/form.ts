@@ -67,9 +67,11 @@ export const draftOf = ({
 })
 
 /** Whether a person has put work into it. The pin, the day and a linked cat's facts come by themselves. */
-export const isWorthKeeping = ({ description, phone, name, photos, catId }: ListingDraft) =>
-  [description, phone, catId ? null : name].some(typed => typed?.trim()) ||
-  photos.length > (catId ? 1 : 0)
+export function isWorthKeeping(draft: ListingDraft, start: ListingDraft): boolean {
+  const { description, phone, name, photos, catId } = draft
+  const typed = [description, phone === start.phone ? null : phone, catId ? null : name]
+  return typed.some(text => text?.trim()) || photos.length > (catId ? 1 : 0)
+}
 
 /** What is queued and sent. The exact pin never leaves the phone. */
 export const toSendable = (id: string, { pin, age, ...rest }: CheckedListing) => ({

@@ -17,9 +17,12 @@ import {
   discardListingDraft,
   draftKeyOf,
   hasListingDraft,
+  noteForLittermates,
+  startingDraft,
   type DraftName,
 } from '../../hooks/use-listing-drafts'
 import { enqueue } from '../../hooks/use-outbox'
+import { setPlaceIfNone } from '../../hooks/use-place'
 import { segmentOf } from '../../lib/listings/browsing'
 import { emptyDraft, listingFormSchema, toSendable } from '../../lib/listings/form'
 import { showToast } from '../../store/overlays'
@@ -32,7 +35,11 @@ function NewListing({ kind, copyOf, onDiscarded }: DraftName & { onDiscarded: ()
   const isGuest = useMember() === null
   const name = { kind, copyOf }
   const [isResumed] = useState(() => hasListingDraft(name))
-  const { form, discardDraft } = useDraftForm(draftKeyOf(name), listingFormSchema, emptyDraft(kind))
+  const { form, discardDraft } = useDraftForm(
+    draftKeyOf(name),
+    listingFormSchema,
+    startingDraft(kind)
+  )
   const { setValue } = form
 
   // A form that was only opened before the app was closed must not bring back that day as today.
@@ -51,8 +58,11 @@ function NewListing({ kind, copyOf, onDiscarded }: DraftName & { onDiscarded: ()
 
   const publish = form.handleSubmit(async checked => {
     const id = randomUUID()
-    if (!(await enqueue('listing', toSendable(id, checked)))) return
+    const listing = toSendable(id, checked)
+    if (!(await enqueue('listing', listing))) return
     discardDraft()
+    noteForLittermates(listing)
+    setPlaceIfNone(listing)
     changeBrowsing({ segment: segmentOf(kind) })
     navigation.dispatch(StackActions.replace('Listing', { id }))
     if (kind === 'missing') navigation.navigate('NextSteps', { id })

@@ -13,7 +13,8 @@ import { ListingBones } from '../../components/listings/ListingTile'
 import { AuthorActions } from '../../components/listings/own/AuthorActions'
 import { AuthorMenuButton } from '../../components/listings/own/AuthorMenuButton'
 import { CorrectButton } from '../../components/listings/own/CorrectButton'
-import { QueuedStatus } from '../../components/outbox/QueuedStatus'
+import { Enquiries } from '../../components/listings/own/Enquiries'
+import { SendingStatus } from '../../components/listings/own/SendingStatus'
 import { SearchRows } from '../../components/sightings/SearchRows'
 import { UnderReview } from '../../components/sightings/UnderReview'
 import { IconButton } from '../../components/ui/IconButton'
@@ -59,6 +60,7 @@ function Published({ listing }: { listing: Listing }) {
             {member && listing.kind !== 'adoption' && (
               <SearchRows listing={listing} isOwn={isOwn} />
             )}
+            {isOwn && <Enquiries listingId={listing.id} />}
           </>
         }
       >
@@ -84,7 +86,10 @@ export function ListingScreen({ route }: StaticScreenProps<{ id: string }>) {
         title={listingKindNames[unsent.kind][language]}
         footer={unsent.queued.refusal && <CorrectButton id={id} />}
       >
-        <ListingBody listing={unsent} notice={<QueuedStatus queued={unsent.queued} />} />
+        <ListingBody
+          listing={unsent}
+          notice={<SendingStatus queued={unsent.queued} photos={unsent.photos} />}
+        />
       </Screen>
     )
   }

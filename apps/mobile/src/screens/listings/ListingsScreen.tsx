@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { FilterBar } from '../../components/listings/find/FilterBar'
 import { NearbyList } from '../../components/listings/find/NearbyList'
 import { NearbyMap } from '../../components/listings/find/NearbyMap'
+import { Shortcuts } from '../../components/listings/find/Shortcuts'
 import { useNewListingMenu } from '../../components/listings/use-new-listing-menu'
 import { MapToggle } from '../../components/places/MapToggle'
 import { PlaceGate } from '../../components/places/PlaceGate'
@@ -37,7 +38,7 @@ export function ListingsScreen() {
           onChange={chosen => changeBrowsing({ segment: chosen })}
         />
       </View>
-      <PlaceGate why={t('listings.whyPlace')}>
+      <PlaceGate why={t('listings.whyPlace')} header={<Shortcuts offersReport />}>
         {place => (
           <>
             <FilterBar isOverMap={isMap} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { Point } from '@whiskerhood/shared'
+import type { Area } from '@whiskerhood/shared'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Search from 'lucide-react-native/icons/search'
@@ -15,39 +15,33 @@ import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
 import type { MapHandle } from '../../device/map'
 import { useLocate } from '../../hooks/use-locate'
-import { usePlace, usePlacePickers } from '../../hooks/use-place'
-import { usePlaceRequests } from '../../store/place-requests'
+import { usePlacePickers } from '../../hooks/use-place-pickers'
+import { streetsAround, townAround } from '../../lib/places/views'
+import { usePlaceRequests, type PinRequest } from '../../store/place-requests'
 
-const WORLD = { lat: 35, lng: -20, radiusKm: 6000 }
-const TOWN_KM = 3
-const STREETS_KM = 0.8
-
-export function PinScreen() {
+function PinPicker({ request }: { request: PinRequest }) {
+  const { startsAt, circleKm = 0, onPick } = request
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { pickCity } = usePlacePickers()
-  const place = usePlace()
-  const request = usePlaceRequests(requests => requests.pin)
   const map = useRef<MapHandle>(null)
-  const [pin, setPin] = useState(request?.pin ?? null)
-  const start = request?.pin ?? request?.near ?? place
+  const [pin, setPin] = useState(request.pin)
 
-  const viewOf = ({ lat, lng }: Point, km: number) => ({
-    lat,
-    lng,
-    radiusKm: Math.max(km, (request?.circleKm ?? 0) * 1.2),
+  const withWholeCircle = (view: Area) => ({
+    ...view,
+    radiusKm: Math.max(view.radiusKm, circleKm * 1.2),
   })
 
-  function jumpTo({ lat, lng }: Point, km: number) {
-    setPin({ lat, lng })
-    map.current?.show(viewOf({ lat, lng }, km))
+  function jumpTo(view: Area) {
+    setPin(view)
+    map.current?.show(withWholeCircle(view))
   }
 
-  const locating = useLocate(point => jumpTo(point, STREETS_KM))
+  const locating = useLocate(point => jumpTo(streetsAround(point)))
 
   function finish() {
     navigation.goBack()
-    if (pin) request?.onPick(pin)
+    if (pin) onPick({ lat: pin.lat, lng: pin.lng })
   }
 
   return (
@@ -59,7 +53,7 @@ export function PinScreen() {
           <IconButton
             icon={Search}
             label={t('places.search')}
-            onPress={() => pickCity(city => jumpTo(city, TOWN_KM))}
+            onPress={() => pickCity(city => jumpTo(townAround(city)))}
           />
           <IconButton
             icon={LocateFixed}
@@ -73,9 +67,9 @@ export function PinScreen() {
     >
       <ThemedMap
         ref={map}
-        startsAt={start ? viewOf(start, STREETS_KM) : WORLD}
+        startsAt={withWholeCircle(startsAt)}
         markers={pin ? [pinMarker(pin)] : []}
-        circle={circleAround(pin, request?.circleKm)}
+        circle={circleAround(pin, circleKm)}
         onPress={point => {
           locating.cancel()
           setPin(point)
@@ -90,4 +84,9 @@ export function PinScreen() {
       </View>
     </Screen>
   )
+}
+
+export function PinScreen() {
+  const request = usePlaceRequests(requests => requests.pin)
+  return request && <PinPicker request={request} />
 }

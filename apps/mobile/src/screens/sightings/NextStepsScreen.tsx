@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import { useTranslation } from 'react-i18next'
 import { PushPermissionNotice } from '../../components/alerts/PushPermissionNotice'
-import { QueuedStatus } from '../../components/outbox/QueuedStatus'
+import { SendingStatus } from '../../components/listings/own/SendingStatus'
 import { Checklist } from '../../components/sightings/Checklist'
 import { Button } from '../../components/ui/Button'
 import { CardBones } from '../../components/ui/CardBones'
@@ -52,10 +52,7 @@ export function NextStepsScreen({ route }: StaticScreenProps<{ id: string }>) {
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       {unsent?.queued ? (
-        <>
-          <QueuedStatus queued={unsent.queued} />
-          <Notice text={t('nextSteps.unsent')} />
-        </>
+        <SendingStatus queued={unsent.queued} photos={unsent.photos} />
       ) : (
         <QueryView query={query} bones={<CardBones />}>
           {listing => <Publicity listing={listing} />}

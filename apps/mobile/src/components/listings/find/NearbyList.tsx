@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useNearbyListings, useWithUnsentListings } from '../../../hooks/api/use-listings'
 import { useBrowsing, useListingSearch } from '../../../hooks/use-browsing'
 import { segmentOf } from '../../../lib/listings/browsing'
+import { useMember } from '../../../store/session'
 import { Button } from '../../ui/Button'
 import { EmptyState } from '../../ui/EmptyState'
 import { PagedList } from '../../ui/PagedList'
@@ -11,6 +12,7 @@ import { ListingBones, ListingTile } from '../ListingTile'
 import { useNewListingMenu } from '../use-new-listing-menu'
 import { AlertAreaOffer } from './AlertAreaOffer'
 import { ListControls } from './ListControls'
+import { Shortcuts } from './Shortcuts'
 import { useWaysToFindMore } from './use-ways-to-find-more'
 
 function NoListings() {
@@ -32,6 +34,10 @@ export function NearbyList({ place }: { place: Point }) {
     useNearbyListings(search),
     listing => segmentOf(listing.kind) === segment
   )
+  const member = useMember()
+  const hasReported = list.items.some(
+    ({ kind, author }) => kind === 'missing' && author.id === member?.id
+  )
   return (
     <PagedList
       key={JSON.stringify(search)}
@@ -39,6 +45,7 @@ export function NearbyList({ place }: { place: Point }) {
       header={
         <View className="-mt-3">
           <ListControls />
+          <Shortcuts offersReport={segment === 'missing' && !hasReported} />
           <AlertAreaOffer area={search} />
         </View>
       }

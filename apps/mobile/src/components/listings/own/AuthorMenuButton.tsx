@@ -16,7 +16,7 @@ interface Props {
 export function AuthorMenuButton({ listing, onDeleted }: Props) {
   const { t } = useTranslation()
   const { edit, succeed, close, listAgain } = useAuthorActions(listing)
-  const deletion = useDeleteListing(listing.id, listing.kind)
+  const deletion = useDeleteListing(listing)
   const name = listingTitle(listing, useLanguage())
 
   const openMenu = () =>

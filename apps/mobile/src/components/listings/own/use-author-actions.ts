@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next'
 import { useEndListing, useListAgain } from '../../../hooks/api/use-own-listing'
 
 /** What an author can do with their listing, for a button or a menu. */
-export function useAuthorActions({ id, kind }: ListingHead) {
+export function useAuthorActions(listing: ListingHead) {
+  const { id, kind } = listing
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const success = useEndListing(id, happyEndingOf(kind))
-  const closing = useEndListing(id, 'closed')
-  const relisting = useListAgain(id, kind)
+  const success = useEndListing(listing, happyEndingOf(kind))
+  const closing = useEndListing(listing, 'closed')
+  const relisting = useListAgain(listing)
   return {
     edit: {
       label: t('common.edit'),
