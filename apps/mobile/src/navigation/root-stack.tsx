@@ -68,6 +68,7 @@ import { ReportSightingScreen } from '../screens/sightings/ReportSightingScreen'
 import { SightingsScreen } from '../screens/sightings/SightingsScreen'
 import { MembersOnly } from './MembersOnly'
 import { ModeratorsOnly } from './ModeratorsOnly'
+import { Personal } from './Personal'
 import { RootLayout } from './RootLayout'
 import { tabs } from './tabs'
 
@@ -88,7 +89,12 @@ export const rootStack = createNativeStackNavigator({
     City: { screen: CityScreen, options: rising },
     Clinic: { screen: ClinicScreen, linking: 'clinics/:id' },
     Listing: { screen: ListingScreen, linking: 'listings/:id' },
-    ListingForm: { screen: ListingFormScreen, linking: 'publish/:kind', options: rising },
+    ListingForm: {
+      screen: ListingFormScreen,
+      linking: 'publish/:kind',
+      options: rising,
+      layout: ({ children }) => <Personal>{children}</Personal>,
+    },
     Pin: { screen: PinScreen, options: rising },
     Consultations: { screen: ConsultationsScreen, linking: 'settings/consultations' },
     Credits: { screen: CreditsScreen, linking: 'settings/credits' },

@@ -5,7 +5,8 @@ import { Drawing, type Scene } from './Drawing'
 import { Text } from './Text'
 
 interface Props extends PropsWithChildren {
-  scene?: Scene
+  /** Null leaves the drawing out, where room is short. */
+  scene?: Scene | null
   title: string
   body: string
   action?: ButtonProps
@@ -13,7 +14,7 @@ interface Props extends PropsWithChildren {
 
 export const EmptyState = ({ scene = 'box', title, body, action, children }: Props) => (
   <View className="grow items-center justify-center gap-3 px-6 py-8">
-    <Drawing scene={scene} />
+    {scene && <Drawing scene={scene} />}
     <Text role="heading" aria-level={2} variant="title" className="text-center">
       {title}
     </Text>

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { PropsWithChildren } from 'react'
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useKeptInput } from '../../hooks/use-kept-input'
 import { useLeaveGuard } from '../../hooks/use-leave-guard'
 import { IconButton } from './IconButton'
 import { Screen } from './Screen'
@@ -28,6 +29,7 @@ export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Type
   const { title, form, submitLabel, onSave, onDelete, onSaved = () => navigation.goBack() } = props
   const { isDirty } = useFormState({ control: form.control })
   const markSaved = useLeaveGuard(isDirty, { onDiscard: props.onDiscard })
+  useKeptInput(form)
 
   function leaveIf(isDone: boolean) {
     if (!isDone) return
