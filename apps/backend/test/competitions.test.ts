@@ -87,6 +87,17 @@ it('gives each member one vote to move, never for their own, with ties to the ea
   expect(await standings()).toEqual(['1. Cleo 1', '2. Ash 0', '3. Bo 0'])
 })
 
+it('takes a late repeat of a vote, or of taking one back, after voting has closed', async () => {
+  const { competitionId, cleo, vote, standings } = await startVoting()
+  await vote(tom, cleo)
+  await moveOn(ruth, competitionId, 'closed')
+
+  await vote(tom, cleo)
+  await maya.api.retractVote({ competitionId })
+  expect(await outcomeOf(vote(maya, cleo))).toBe('409 voting_not_open')
+  expect(await standings()).toEqual(['1. Cleo 1', '2. Ash 0', '3. Bo 0'])
+})
+
 it('refuses a vote for an entry of another competition', async () => {
   const [one, other] = [await startVoting(), await startVoting()]
   expect(await outcomeOf(one.vote(maya, other.bo))).toBe('404 not_found')
