@@ -4,16 +4,7 @@ import { addCat, addWeight } from '../../apps/backend/test/support/cats'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
 import { pick, pickerBox } from './support/pickers'
-import {
-  answerDialog,
-  article,
-  button,
-  field,
-  option,
-  storedData,
-  tab,
-  text,
-} from './support/screen'
+import { answerDialog, article, button, field, option, storedData, tab } from './support/screen'
 
 async function saveWeight(page: Page, kilograms: string) {
   await field(page, 'Weight in kg').fill(kilograms)
@@ -101,18 +92,19 @@ test('two phones that log one day offline end with one log, which can be moved',
     return { page, goOnline }
   }
   const first = await logOffline('Left breakfast', 'Appetite')
-  const { page, goOnline } = await logOffline('Hid all day', 'Mood')
+  const fullNote = 'Hid all day'.padEnd(1000, '.')
+  const { page, goOnline } = await logOffline(fullNote, 'Mood')
 
   await first.goOnline()
   await expect(button(first.page, /Left breakfast$/)).toBeVisible()
   await goOnline()
-  await button(page, 'Today Low appetite Low mood Left breakfast Hid all day').click()
+  await button(page, `Today Low appetite Low mood Left breakfast ${fullNote}`).click()
   const day = addDays(today(), -1)
   await pick(page, 'Day', day)
   await button(page, 'Save').click()
   await expect
     .poll(() => server.query('SELECT day, note FROM daily_logs'))
-    .toEqual([{ day, note: 'Left breakfast\nHid all day' }])
+    .toEqual([{ day, note: `Left breakfast\n${fullNote}` }])
 })
 
 test('after 1,500 posts the saved cache is under 1 MB, and an offline weight is kept', async ({
@@ -144,7 +136,7 @@ test('after 1,500 posts the saved cache is under 1 MB, and an offline weight is 
 
   await page.goto(`/cats/${id}`)
   await option(page, 'Weight').click()
-  await expect(text(page, '4.20 kg')).toBeVisible()
+  await expect(button(page, /4\.20 kg Waiting$/)).toBeVisible()
   const cache = JSON.parse((await storedData(page)).values)[`v1/${maya.id}/queries/cache`]
   expect(cache).toContain('Post 1 ')
   expect(Buffer.byteLength(cache)).toBeLessThan(1_000_000)

@@ -87,6 +87,14 @@ describe('two logs of one day', () => {
     expect(await addDailyLog(owner, first.catId, { note: 'Anew' })).toMatchObject({ note: 'Anew' })
   })
 
+  it('can be rewritten whole, though together they pass the length of one note', async () => {
+    const { owner, catId } = await ownerOfCat()
+    await addDailyLog(owner, catId, { note: 'a'.repeat(600) })
+    const { id, note: seenNote } = await addDailyLog(owner, catId, { note: 'b'.repeat(600) })
+    const note = `${seenNote}\nBetter by evening`
+    expect(await owner.api.editDailyLog({ id, catId, seenNote, note })).toMatchObject({ note })
+  })
+
   it('stop joining once the note is full', async () => {
     const { owner, catId } = await ownerOfCat()
     const addNoteOf = (letter: string) => addDailyLog(owner, catId, { note: letter.repeat(1000) })

@@ -18,6 +18,9 @@ export const vaccineField = lineField({ min: 1, max: MAX_VACCINE_LENGTH })
 
 export const healthNoteField = optionalText(textField({ max: MAX_HEALTH_NOTE_LENGTH }))
 
+/** A joined note can be rewritten, or moved to another day, without being cut. */
+export const mergedNoteField = optionalText(textField({ max: MAX_MERGED_NOTE_LENGTH }))
+
 export const levelField = z.enum(levels)
 
 const gramsField = z
@@ -91,7 +94,7 @@ const vaccinationFields = z.object({
 
 const weightFields = z.object({ measuredOn: pastDayField, grams: gramsField })
 
-const dailyLogFields = z.object({ appetite: levelField, mood: levelField, note: healthNoteField })
+const dailyLogFields = z.object({ appetite: levelField, mood: levelField, note: mergedNoteField })
 
 export const catHealthEndpoints = {
   createVaccination: {
@@ -155,7 +158,7 @@ export const catHealthEndpoints = {
     access: 'member',
     input: entryEdit.extend({
       ...dailyLogFields.partial().shape,
-      seenNote: optionalText(textField({ max: MAX_MERGED_NOTE_LENGTH })).meta({
+      seenNote: mergedNoteField.meta({
         description: 'The note that you rewrote. Lines added to it since then are kept.',
       }),
     }),

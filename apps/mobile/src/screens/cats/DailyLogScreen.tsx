@@ -1,10 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import {
+  fitsLength,
   healthNoteField,
   levelField,
   levels,
   localPastDayField,
   MAX_HEALTH_NOTE_LENGTH,
+  MAX_MERGED_NOTE_LENGTH,
+  mergedNoteField,
   today,
   type DailyLog,
 } from '@whiskerhood/shared'
@@ -26,10 +29,13 @@ const schema = z.object({
   note: healthNoteField.unwrap(),
 })
 
+const mergedSchema = schema.extend({ note: mergedNoteField.unwrap() })
+
 export function DailyLogScreen({ route }: StaticScreenProps<EntryParams<DailyLog>>) {
   const { catId, entry } = route.params
   const { t } = useTranslation()
-  const form = useCheckedForm(schema, {
+  const hasLongNote = !fitsLength(entry?.note ?? '', MAX_HEALTH_NOTE_LENGTH)
+  const form = useCheckedForm(hasLongNote ? mergedSchema : schema, {
     day: entry?.day ?? today(),
     appetite: entry?.appetite ?? 'normal',
     mood: entry?.mood ?? 'normal',
@@ -70,7 +76,7 @@ export function DailyLogScreen({ route }: StaticScreenProps<EntryParams<DailyLog
         name="note"
         label={t('dailyLog.note')}
         placeholder={t('dailyLog.notePlaceholder')}
-        max={MAX_HEALTH_NOTE_LENGTH}
+        max={hasLongNote ? MAX_MERGED_NOTE_LENGTH : MAX_HEALTH_NOTE_LENGTH}
         multiline
       />
     </EntryForm>
