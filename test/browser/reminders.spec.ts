@@ -31,8 +31,11 @@ test('acceptance 2: a dose due in 10 days schedules reminders at 09:00, 7 days a
   openApp,
 }) => {
   const maya = await server.member()
+  const sister = await addCat(maya, { name: 'Olive' })
+  await addVaccination(maya, sister.id, { vaccine: 'Purevax', nextDueOn: null })
   const page = await openApp({ as: maya, at: `/cats/${(await addCat(maya)).id}`, timezoneId })
   await button(page, 'Add vaccination').click()
+  await expect(button(page, 'Purevax')).toBeVisible()
   await goOffline(page, server)
   await button(page, 'Rabies').click()
   await pick(page, 'Next due (optional)', inDays(-1))

@@ -8,6 +8,11 @@ const weighing = fc.record({
   grams: fc.integer({ min: 100, max: 15_000 }),
 })
 
+it('puts a first weight in the middle of the chart', () => {
+  const { points } = plotWeights([{ measuredOn: '2027-01-08', grams: 4200 }])
+  expect(points).toEqual([{ x: 0.5, y: 0.5 }])
+})
+
 it('plots the last twelve weights inside the chart, each at the height that its scale reads', () => {
   fc.assert(
     fc.property(fc.array(weighing, { minLength: 1, maxLength: 20, size: 'max' }), weights => {

@@ -28,6 +28,10 @@ export function useEntries<Kind extends HealthEntry['kind']>(catId: string, kind
   )
 }
 
+/** The vaccines that any of the member's cats has had, the latest first: they often go together. */
+export const useVaccinesGiven = () =>
+  useBook(book => [...book.vaccination].sort(latestDayFirst).map(dose => dose.vaccine))
+
 export const useBoostersDue = () =>
   boostersDue(
     useBook(book => book.vaccination),

@@ -33,7 +33,7 @@ function createFormats(language: Language) {
     dateAndTime: instantAs({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }),
     month: instantAs({ month: 'long', year: 'numeric' }),
     decimal: (value: number) => decimals.format(value),
-    kilograms: (grams: number) => `${weights.format(grams / 1000)} kg`,
+    kilograms: (grams: number) => `${weights.format(grams / 1000)}\u00A0kg`,
     number: (value: number) => numbers.format(value),
   }
 }

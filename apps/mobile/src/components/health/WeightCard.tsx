@@ -17,13 +17,12 @@ export function WeightCard({ catId }: { catId: string }) {
   if (!latest) return null
 
   const [previous] = earlier
-  const inKilograms = (grams: number) => `${format.decimal(grams / 1000)} kg`
 
   function describeChange(grams: number, since: string) {
     const day = daysBetween(since, today) < 365 ? format.dayAndMonth(since) : format.day(since)
     if (grams === 0) return t('weight.unchanged', { day })
     return t('weight.changed', {
-      change: (grams > 0 ? '+' : '−') + inKilograms(Math.abs(grams)),
+      change: (grams > 0 ? '+' : '−') + format.kilograms(Math.abs(grams)),
       day,
     })
   }
@@ -31,7 +30,7 @@ export function WeightCard({ catId }: { catId: string }) {
   return (
     <Card className="gap-2 p-4 pb-3">
       <View className="flex-row flex-wrap items-baseline gap-x-2.5">
-        <Text variant="section">{inKilograms(latest.grams)}</Text>
+        <Text variant="section">{format.kilograms(latest.grams)}</Text>
         {previous && (
           <Text variant="small" color="muted">
             {describeChange(latest.grams - previous.grams, previous.measuredOn)}

@@ -18,9 +18,11 @@ export function plotWeights(newestFirst: [Weighing, ...Weighing[]]) {
   const xOf = (daysIn: number) => (spanInDays === 0 ? 0.5 : daysIn / spanInDays)
 
   const grams = plotted.map(weight => weight.grams)
-  const floorFor = (step: number) => Math.floor(Math.min(...grams) / step) * step
-  const step =
-    GRAM_STEPS.find(each => floorFor(each) + 2 * each >= Math.max(...grams)) ?? WIDEST_STEP
+  const highest = Math.max(...grams)
+  // Always below the highest, or a lone or steady weight would lie on the floor like a zero.
+  const lowest = Math.min(...grams, highest - 1)
+  const floorFor = (step: number) => Math.floor(lowest / step) * step
+  const step = GRAM_STEPS.find(each => floorFor(each) + 2 * each >= highest) ?? WIDEST_STEP
   const floor = floorFor(step)
 
   const gaps = Math.min(MOST_DAY_LABELS - 1, spanInDays)

@@ -24,7 +24,7 @@ import { SuggestingField } from '../../components/ui/SuggestingField'
 import { TextField } from '../../components/ui/TextField'
 import { addRecord, editRecord } from '../../hooks/cat-changes'
 import { useAlertToggles } from '../../hooks/use-alert-toggles'
-import { useEntries } from '../../hooks/use-cats'
+import { useVaccinesGiven } from '../../hooks/use-cats'
 import { useCheckedForm } from '../../hooks/use-form'
 
 const schema = z
@@ -49,7 +49,7 @@ export function VaccinationScreen({ route }: Props) {
   const { catId, entry, vaccine = '' } = route.params
   const { t } = useTranslation()
   const reminds = useAlertToggles().isOn.vaccineReminders
-  const givenBefore = useEntries(catId, 'vaccination').map(dose => dose.vaccine)
+  const givenBefore = useVaccinesGiven()
   const usual = Object.values(t('vaccination.usual', { returnObjects: true }))
   const form = useCheckedForm(schema, {
     vaccine: entry?.vaccine ?? vaccine,
