@@ -77,8 +77,8 @@ test('a guest sorts clinics, and opens one from the map', async ({ server, openA
   const page = await openApp({ at: '/clinics', location: bristol })
   await button(page, 'Use my location').click()
   await expect(button(page, / Vets/)).toHaveText([
-    /^Near Vets.*under 1 km/,
-    /^Far Vets5\.01 review.*12 km/,
+    /^Near Vets.*under 1\skm/,
+    /^Far Vets5\.01 review.*12\skm/,
   ])
   await option(page, 'Best rated').click()
   await expect(button(page, / Vets/)).toHaveText([/^Far Vets/, /^Near Vets/])
@@ -117,6 +117,39 @@ test('a review waits offline, and is then edited and deleted', async ({ server, 
   await button(page, 'Delete review').click()
   await answerDialog(page, 'Delete')
   await expect(text(page, 'No reviews yet')).toBeVisible()
+})
+
+test('offline, a listed clinic is found, reviewed, and not requested twice', async ({
+  server,
+  openApp,
+}) => {
+  const ruth = await server.moderator()
+  const { id } = await addClinic(ruth, { phone: '01174960001' })
+  const far = await addClinic(ruth, { name: 'Far Vets', ...northOf(bristol, 12) })
+  await ruth.api.writeReview({ clinicId: far.id, stars: 5 })
+  const page = await openApp({ as: await server.member(), at: '/clinics', location: bristol })
+  await button(page, 'Use my location').click()
+  await expect(button(page, / Vets/)).toHaveText([/^Harbour Vets/, /^Far Vets/])
+
+  const goOnline = await goOffline(page, server)
+  await option(page, 'Best rated').click()
+  await expect(button(page, / Vets/)).toHaveText([/^Far Vets/, /^Harbour Vets/])
+  await button(page, /^Harbour Vets/).click()
+  await expect(button(page, 'Call')).toBeVisible()
+  await button(page, 'Write review').click()
+  await expect(text(page, 'this replaces that review')).toBeVisible()
+  await option(page, '4 stars').click()
+  await button(page, 'Save').click()
+  await expect(article(page, 'Waiting')).toBeVisible()
+
+  await button(page, 'Back').click()
+  await button(page, 'Request a Clinic').click()
+  await fillRequest(page, 'Harbour')
+  await button(page, 'Send request').click()
+  await expect(page.getByRole('dialog')).toContainText('Harbour Vets')
+
+  await goOnline()
+  await expect.poll(async () => (await ruth.api.getClinic({ id })).avgRating).toBe(4)
 })
 
 test('a moderator corrects a clinic and removes it', async ({ server, openApp }) => {

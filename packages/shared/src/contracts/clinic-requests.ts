@@ -6,6 +6,9 @@ import { memberSummarySchema } from './members'
 import { reasonField } from './moderation'
 import { pageInput, pageOf } from './paging'
 
+/** Two clinics this close may be one. */
+export const SAME_PLACE_KM = 0.1
+
 const similarClinicsSchema = z
   .array(clinicSchema.pick({ id: true, name: true, address: true }))
   .meta({ description: 'Clinics within 100 m that have a similar name.' })

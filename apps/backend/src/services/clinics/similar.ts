@@ -1,9 +1,7 @@
-import type { Input, Output } from '@whiskerhood/shared'
+import { SAME_PLACE_KM, type Input, type Output } from '@whiskerhood/shared'
 import sql from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { withinKmOf } from '../../db/nearby'
-
-const SAME_PLACE_KM = 0.1
 
 /** Low enough for a slip of one letter in a short name. */
 const SIMILAR_NAME = 0.4

@@ -18,7 +18,7 @@ export function ClinicMap({ area }: { area: Area }) {
     ? t('clinics.nearestShown', { shown: items.length })
     : items.length === 0 && t(isLoaded ? 'clinics.emptyTitle' : 'common.loading')
 
-  if (error) return <ErrorState error={error} onRetry={loadMore} />
+  if (error && items.length === 0) return <ErrorState error={error} onRetry={loadMore} />
   return (
     <ClusterMap
       area={area}

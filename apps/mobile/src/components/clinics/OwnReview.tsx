@@ -1,4 +1,4 @@
-import type { ClinicDetail } from '@whiskerhood/shared'
+import type { Review } from '@whiskerhood/shared'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
@@ -10,12 +10,18 @@ import { QueuedStatus } from '../outbox/QueuedStatus'
 import { HiddenTag } from '../ui/HiddenTag'
 import { ReviewCard } from './ReviewCard'
 
+interface Props {
+  clinicId: string
+  sent?: Review | null
+  onEdit: () => void
+}
+
 /** The member's review as they last wrote it, whether or not the server has it yet. */
-export function OwnReview({ clinic, onEdit }: { clinic: ClinicDetail; onEdit: () => void }) {
+export function OwnReview({ clinicId, sent, onEdit }: Props) {
   const { t } = useTranslation()
   const author = useMember()
-  const queued = useUnsentReview(clinic.id)
-  const deletion = useDeleteReview(clinic.id)
+  const queued = useUnsentReview(clinicId)
+  const deletion = useDeleteReview(clinicId)
 
   const openMenu = () =>
     showMenu([
@@ -34,9 +40,9 @@ export function OwnReview({ clinic, onEdit }: { clinic: ClinicDetail; onEdit: ()
     )
   }
   return (
-    clinic.myReview && (
-      <ReviewCard review={clinic.myReview} onMenu={openMenu}>
-        {clinic.myReview.hidden && <HiddenTag />}
+    sent && (
+      <ReviewCard review={sent} onMenu={openMenu}>
+        {sent.hidden && <HiddenTag />}
       </ReviewCard>
     )
   )

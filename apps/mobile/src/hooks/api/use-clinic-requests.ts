@@ -1,8 +1,9 @@
-import type { Input } from '@whiskerhood/shared'
+import { SAME_PLACE_KM, type Input } from '@whiskerhood/shared'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { i18n } from '../../i18n'
 import { api } from '../../lib/api'
+import { knownClinicsIn } from '../../lib/queries/clinic-cache'
 import { keys } from '../../lib/queries/keys'
 import { invalidate } from '../../lib/queries/query-client'
 import { confirm } from '../../store/overlays'
@@ -26,17 +27,25 @@ export function useMyClinicRequests() {
 
 export type ShownClinicRequest = ReturnType<typeof useMyClinicRequests>['items'][number]
 
+/** Only the server compares names. Without it, any clinic known at that place is worth a look. */
+async function warnOfDuplicate({ name, lat, lng }: Input<'requestClinic'>) {
+  const found = await api.findSimilarClinics({ name, lat, lng }).catch(() => undefined)
+  const [clinic] = found?.similar ?? knownClinicsIn({ lat, lng, radiusKm: SAME_PLACE_KM })
+  if (!clinic) return undefined
+  return i18n.t(found ? 'clinicRequests.similar' : 'clinicRequests.samePlace', {
+    name: clinic.name,
+    address: clinic.address,
+  })
+}
+
 /** Queues a request, once the member has seen any clinic that it may duplicate. */
 export async function sendClinicRequest(request: Input<'requestClinic'>): Promise<boolean> {
-  const { name, lat, lng } = request
-  // Without a connection it goes unchecked: the moderator gets the same warning.
-  const found = await api.findSimilarClinics({ name, lat, lng }).catch(() => undefined)
-  const similar = found?.similar[0]
+  const warning = await warnOfDuplicate(request)
   const isWanted =
-    !similar ||
+    !warning ||
     (await confirm({
       title: i18n.t('clinicRequests.similarTitle'),
-      body: i18n.t('clinicRequests.similar', { name: similar.name, address: similar.address }),
+      body: warning,
       confirmLabel: i18n.t('clinicRequests.sendAnyway'),
     }))
   return isWanted && enqueue('clinicRequest', request)

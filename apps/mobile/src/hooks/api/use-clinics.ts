@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import {
   MAX_PAGE_SIZE,
   type Area,
+  type Clinic,
   type ClinicSort,
   type Input,
   type Sent,
@@ -10,22 +11,32 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import { removeFromLists } from '../../lib/queries/cache'
-import { setMyReview } from '../../lib/queries/clinic-cache'
+import { knownClinicsIn, setMyReview } from '../../lib/queries/clinic-cache'
 import { keys } from '../../lib/queries/keys'
 import { invalidate } from '../../lib/queries/query-client'
 import { showError } from '../../store/overlays'
 import { currentAccount, useMember } from '../../store/session'
 import { enqueue, useQueued } from '../use-outbox'
 import { useAction } from './use-action'
-import { usePagedQuery } from './use-paged-query'
+import { usePagedQuery, type PagedQuery } from './use-paged-query'
 
-export const useClinics = (area: Area, sort: ClinicSort) =>
-  usePagedQuery(keys.clinics.list(area, sort), cursor => api.listClinics({ ...area, sort, cursor }))
+/** A vet is often needed away from home and without a signal, where no search has been saved. */
+const orKnownClinics = (list: PagedQuery<Clinic>, area: Area, sort?: ClinicSort) =>
+  list.error && !list.isLoaded ? { ...list, items: knownClinicsIn(area, sort) } : list
 
-export const useClinicsOnMap = (area: Area) =>
-  usePagedQuery(keys.clinics.list(area, 'map'), cursor =>
+export function useClinics(area: Area, sort: ClinicSort) {
+  const list = usePagedQuery(keys.clinics.list(area, sort), cursor =>
+    api.listClinics({ ...area, sort, cursor })
+  )
+  return orKnownClinics(list, area, sort)
+}
+
+export function useClinicsOnMap(area: Area) {
+  const list = usePagedQuery(keys.clinics.list(area, 'map'), cursor =>
     api.listClinics({ ...area, cursor, limit: MAX_PAGE_SIZE })
   )
+  return orKnownClinics(list, area)
+}
 
 export const useClinic = (id: string) =>
   useQuery({

@@ -3,7 +3,7 @@ import type { Area, Sent, Volunteer, VolunteerEvent } from '@whiskerhood/shared'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import { replaceInLists } from '../../lib/queries/cache'
-import { storeEvent } from '../../lib/queries/event-cache'
+import { findListedEvent, storeEvent } from '../../lib/queries/event-cache'
 import { keys } from '../../lib/queries/keys'
 import { enqueue, useQueued } from '../use-outbox'
 import { useAction } from './use-action'
@@ -22,8 +22,14 @@ export const useMyEvents = (scope: 'upcoming' | 'past') =>
 export const useAllEvents = () =>
   usePagedQuery(keys.events.list('all'), cursor => api.listAllEvents({ cursor }), fresh)
 
+/** Opens at once from any list that holds the event. */
 export const useEvent = (id: string) =>
-  useQuery({ queryKey: keys.events.detail(id), queryFn: () => api.getEvent({ id }), ...fresh })
+  useQuery({
+    queryKey: keys.events.detail(id),
+    queryFn: () => api.getEvent({ id }),
+    initialData: () => findListedEvent(id),
+    ...fresh,
+  })
 
 /** The server decides who gets a spot, so until it has, joining or leaving is only waiting. */
 export function useJoin({ id, title, joined }: VolunteerEvent) {

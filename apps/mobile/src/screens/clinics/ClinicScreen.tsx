@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
+import { hasErrorCode } from '@whiskerhood/shared'
 import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,7 +10,7 @@ import { OwnReview } from '../../components/clinics/OwnReview'
 import { Button } from '../../components/ui/Button'
 import { CardBones } from '../../components/ui/CardBones'
 import { PagedList } from '../../components/ui/PagedList'
-import { QueryView, shownData } from '../../components/ui/QueryView'
+import { QueryView } from '../../components/ui/QueryView'
 import { Screen } from '../../components/ui/Screen'
 import { Section } from '../../components/ui/Section'
 import { Text } from '../../components/ui/Text'
@@ -17,6 +18,7 @@ import { useClinic, useOthersReviews, useUnsentReview } from '../../hooks/api/us
 import { refreshingAlso } from '../../hooks/api/use-paged-query'
 import { useAsMember } from '../../hooks/use-as-member'
 import { openLink } from '../../lib/open-link'
+import { findListedClinic } from '../../lib/queries/clinic-cache'
 import { useMember } from '../../store/session'
 
 export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -27,9 +29,11 @@ export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params
   const query = useClinic(id)
   const reviews = refreshingAlso(useOthersReviews(id), query)
-  const shown = shownData(query)
-  const phone = shown?.phone
-  const hasReviewed = Boolean(useUnsentReview(id) ?? shown?.myReview)
+  const isGone = hasErrorCode(query.error, 'not_found')
+  const clinic = isGone ? undefined : (query.data ?? findListedClinic(id))
+  const phone = clinic?.phone
+  const myReview = query.data?.myReview
+  const hasReviewed = Boolean(useUnsentReview(id) ?? myReview)
 
   const review = () => asMember(() => navigation.navigate('Review', { id }))
 
@@ -54,33 +58,33 @@ export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
   return (
     <Screen
       title={t('clinics.one')}
-      actions={shown && isModerator && <ClinicMenuButton id={id} />}
-      footer={shown && footer}
+      actions={clinic && isModerator && <ClinicMenuButton id={id} />}
+      footer={clinic && footer}
     >
-      <QueryView query={query} bones={<CardBones isAlone />}>
-        {clinic => (
-          <PagedList
-            list={reviews}
-            header={
-              <>
-                <View className="gap-4 pb-2 pt-1">
-                  <ClinicFacts clinic={clinic} />
-                  <Section title={t('reviews.title')} />
-                </View>
-                <OwnReview clinic={clinic} onEdit={review} />
-              </>
-            }
-            renderItem={each => <OthersReview review={each} />}
-            empty={
-              !hasReviewed && (
-                <Text color="muted" className="py-6 text-center">
-                  {t('reviews.empty')}
-                </Text>
-              )
-            }
-          />
-        )}
-      </QueryView>
+      {clinic ? (
+        <PagedList
+          list={reviews}
+          header={
+            <>
+              <View className="gap-4 pb-2 pt-1">
+                <ClinicFacts clinic={clinic} />
+                <Section title={t('reviews.title')} />
+              </View>
+              <OwnReview clinicId={id} sent={myReview} onEdit={review} />
+            </>
+          }
+          renderItem={each => <OthersReview review={each} />}
+          empty={
+            !hasReviewed && (
+              <Text color="muted" className="py-6 text-center">
+                {t('reviews.empty')}
+              </Text>
+            )
+          }
+        />
+      ) : (
+        <QueryView query={query} bones={<CardBones isAlone />} />
+      )}
     </Screen>
   )
 }

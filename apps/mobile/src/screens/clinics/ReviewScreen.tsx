@@ -1,17 +1,24 @@
 import type { StaticScreenProps } from '@react-navigation/native'
-import { MAX_REVIEW_LENGTH, reviewInput, type ClinicDetail } from '@whiskerhood/shared'
+import { MAX_REVIEW_LENGTH, reviewInput, type Clinic, type Review } from '@whiskerhood/shared'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StarsField } from '../../components/clinics/StarsField'
-import { EditorLoader } from '../../components/ui/EditorLoader'
+import { CardBones } from '../../components/ui/CardBones'
 import { FormScreen } from '../../components/ui/FormScreen'
+import { Notice } from '../../components/ui/Notice'
+import { QueryView } from '../../components/ui/QueryView'
+import { Screen } from '../../components/ui/Screen'
 import { Text } from '../../components/ui/Text'
 import { TextField } from '../../components/ui/TextField'
 import { useClinic, useUnsentReview, useWriteReview } from '../../hooks/api/use-clinics'
 import { useCheckedForm } from '../../hooks/use-form'
+import { findListedClinic } from '../../lib/queries/clinic-cache'
 
-function ReviewForm({ clinic }: { clinic: ClinicDetail }) {
+/** A clinic that comes from a list does not say whether the member has reviewed it. */
+function ReviewForm({ clinic }: { clinic: Clinic & { myReview?: Review | null } }) {
   const { t } = useTranslation()
   const earlier = useUnsentReview(clinic.id)?.payload ?? clinic.myReview
+  const [mayReplace] = useState(earlier === undefined)
   const form = useCheckedForm(reviewInput, {
     stars: earlier?.stars ?? 0,
     text: earlier?.text ?? '',
@@ -20,6 +27,7 @@ function ReviewForm({ clinic }: { clinic: ClinicDetail }) {
   return (
     <FormScreen title={t('reviews.yours')} form={form} onSave={useWriteReview(clinic.id)}>
       <Text variant="title">{clinic.name}</Text>
+      {mayReplace && <Notice text={t('reviews.mayReplace')} />}
       <StarsField control={form.control} name="stars" label={t('reviews.rating')} />
       <TextField
         control={form.control}
@@ -35,9 +43,14 @@ function ReviewForm({ clinic }: { clinic: ClinicDetail }) {
 
 export function ReviewScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation()
+  const { id } = route.params
+  const query = useClinic(id)
+  // The server is tried first, so that the form starts from any earlier review.
+  const clinic = query.data ?? (query.isFetched ? findListedClinic(id) : undefined)
+  if (clinic) return <ReviewForm clinic={clinic} />
   return (
-    <EditorLoader title={t('reviews.yours')} query={useClinic(route.params.id)}>
-      {clinic => <ReviewForm clinic={clinic} />}
-    </EditorLoader>
+    <Screen title={t('reviews.yours')} isTask scrolls>
+      <QueryView query={query} bones={<CardBones />} />
+    </Screen>
   )
 }
