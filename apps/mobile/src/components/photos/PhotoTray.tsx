@@ -87,12 +87,12 @@ export function PhotoTray({ photos, max, visibility = 'public', onChange }: Prop
         </>
       )}
       {photos.length < max && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {(['camera', 'gallery'] as const).map(source => (
             <Button
               key={source}
               variant="outline"
-              className="flex-1"
+              className="grow"
               icon={sourceIcons[source]}
               label={t(`photos.${source}`)}
               isBusy={picking === source}
