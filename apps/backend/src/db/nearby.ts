@@ -2,6 +2,7 @@ import { idField, type Area, type Page, type PageInput, type Point } from '@whis
 import sql, { raw, type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from './database'
+import { asJson, JsonPage, type JsonRow } from './json-page'
 import { paging } from './paging'
 
 /** The sub-select makes PostgreSQL work it out once a statement, not once a row. */
@@ -29,21 +30,25 @@ interface Search {
   distance?: Sql
 }
 
+interface Found extends JsonRow {
+  id: string
+  chord: number
+}
+
 const chordAndId = z.tuple([z.number(), idField])
 
 /** A page of the rows in an area, nearest first. */
-export async function listNearest<Row extends { id: string }>(
+export async function listNearest<Row>(
   db: Queries,
   { table, alias, columns, where, distance }: Search,
   input: Area & PageInput
 ): Promise<Page<Row>> {
-  type Found = Row & { chord?: number }
   const page = paging<Found>(
     {
       columns: ['chord', `${alias}.id`],
       direction: 'ASC',
       keySchema: chordAndId,
-      keyOf: ({ chord = 0, id }) => [chord, id],
+      keyOf: ({ chord, id }) => [chord, id],
     },
     input
   )
@@ -52,7 +57,7 @@ export async function listNearest<Row extends { id: string }>(
   // The index sorts by distance alone, and rows in one grid cell tie. So the walk takes every row
   // that ties with its last one, and only those few are then sorted by id.
   const found = await db.all<Found>(sql`
-    SELECT ${columns}, chord FROM (
+    SELECT id, chord, ${asJson(columns)} FROM (
       SELECT * FROM (
         SELECT ${row}.*, chord
         FROM ${raw(table)} ${row}, LATERAL (SELECT ${measure} AS chord) _
@@ -60,7 +65,5 @@ export async function listNearest<Row extends { id: string }>(
         ORDER BY chord FETCH FIRST ${page.size} ROWS WITH TIES
       ) ${row} ORDER BY ${page.orderBy} LIMIT ${page.size}
     ) ${row} ORDER BY ${page.orderBy}`)
-  const result = page.toPage(found)
-  for (const item of result.items) delete item.chord
-  return result
+  return new JsonPage(page.toPage(found))
 }

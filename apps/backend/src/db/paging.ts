@@ -21,12 +21,15 @@ export interface Order<Row> {
   keyOf: (row: Row) => Key
 }
 
-export interface Paging<Row> {
+export interface Keyset {
   /** The condition for rows after the cursor. */
   after: Sql
   orderBy: Sql
   /** How many rows to fetch: more than the page holds, which tells whether another follows. */
   size: Sql
+}
+
+export interface Paging<Row> extends Keyset {
   toPage(rows: Row[]): Page<Row>
 }
 

@@ -7,6 +7,7 @@ import {
   type EndpointName,
 } from '@whiskerhood/shared'
 import { Router, type RequestHandler } from 'express'
+import { JsonPage } from '../db/json-page'
 import { readJsonBody, withUploadedFile } from '../middleware/body'
 import { clientOf, viewerOf } from '../middleware/caller'
 import type { Parts } from '../parts'
@@ -38,7 +39,8 @@ const serve =
       : handler({ viewer, input, request }))
 
     response.setHeader('cache-control', 'no-store')
-    if (endpoint.output) response.json(output)
+    if (output instanceof JsonPage) response.type('json').send(output.text)
+    else if (endpoint.output) response.json(output)
     else response.status(204).end()
   }
 

@@ -3,8 +3,18 @@ import sql, { raw, type Sql } from 'sql-template-tag'
 /** Whose eyes a query reads with: a member's id, a column that holds one, or nothing for a guest. */
 export type ViewerId = string | Sql | undefined
 
-/** The sub-select makes PostgreSQL call the function once a statement, not once a row. */
-const unseenBy = (viewer: ViewerId) => sql`(SELECT unseen_by(${viewer}))::uuid[]`
+const sharedViewer = sql`(SELECT id FROM viewer)`
+
+/** For a statement with many conditions, which would each look up whom the viewer does not see. */
+export const withViewer = (id: string | undefined, query: (viewer: ViewerId) => Sql): Sql => sql`
+  WITH viewer AS MATERIALIZED (SELECT ${id}::uuid AS id, unseen_by(${id}) AS unseen)
+  ${query(sharedViewer)}`
+
+/** The sub-select makes PostgreSQL work it out once a condition, not once a row. */
+const unseenBy = (viewer: ViewerId) =>
+  viewer === sharedViewer
+    ? sql`(SELECT unseen FROM viewer)::uuid[]`
+    : sql`(SELECT unseen_by(${viewer}))::uuid[]`
 
 /** Whether the viewer may see the member in `column`: no block either way, and not deleted. */
 export const memberVisibleTo = (viewer: ViewerId, column: string): Sql =>
@@ -34,18 +44,18 @@ interface Counter {
   member: string
 }
 
-/** Reading this many rows costs less than asking how many members are unseen. */
+/** Reading this many rows in a run costs about as much as one look-up. */
 const FEW_ROWS = raw('10')
 
 /** A stored count, less the rows of members whom the viewer does not see. */
 export function countVisibleTo(viewer: ViewerId, counter: Counter): Sql {
   const [total, rows, member] = [counter.total, counter.rows, counter.member].map(raw)
   const unseen = unseenBy(viewer)
-  // Walks whichever is shorter: the counted rows, or the unseen members. OFFSET 0 holds the planner
+  // Walks whichever is quicker: the counted rows, or the unseen members. OFFSET 0 holds the planner
   // to the second walk, where it would expect few rows and read them all.
   return sql`${total} - CASE
     WHEN ${total} = 0 THEN 0
-    WHEN ${total} <= ${FEW_ROWS} OR ${total} < cardinality(${unseen})
+    WHEN ${total} <= ${FEW_ROWS} OR ${total} < ${FEW_ROWS} * cardinality(${unseen})
       THEN (SELECT count(*) FILTER (WHERE ${member} IN (SELECT unnest(${unseen}))) ${rows})
     ELSE (SELECT count(*) FROM unnest(${unseen}) unseen,
       LATERAL (SELECT ${rows} AND ${member} = unseen OFFSET 0) theirs) END`

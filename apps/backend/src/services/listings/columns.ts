@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag'
+import { jsonInstant } from '../../db/instants'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
 import { visibleTo, type ViewerId } from '../visibility'
@@ -9,9 +10,9 @@ export const pinColumns = sql`
 
 const sameForEveryone = sql`${pinColumns},
   l.description, l.contact_mode AS "contactMode", l.last_seen_on AS "lastSeenOn",
-  l.breed, l.coat, l.sex, l.neutered, l.vaccinated, l.chipped, to_json(l.good_with) AS "goodWith",
+  l.breed, l.coat, l.sex, l.neutered, l.vaccinated, l.chipped, l.good_with AS "goodWith",
   (date_part('year', age(l.born_on)) * 12 + date_part('month', age(l.born_on)))::int AS "ageMonths",
-  l.hidden, l.created_at AS "createdAt", l.ended_at AS "endedAt",
+  l.hidden, ${jsonInstant('l.created_at')} AS "createdAt", ${jsonInstant('l.ended_at')} AS "endedAt",
   ${memberSummaryOf('l.author_id')} AS author, ${photosOf('listings', 'l.id')} AS photos`
 
 /** The select list of a `ListingSummary`, for `listings l`. */

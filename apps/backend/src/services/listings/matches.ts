@@ -12,12 +12,16 @@ import { listNearest } from '../../db/nearby'
 import { visibleTo, type ViewerId } from '../visibility'
 import { summaryColumns } from './columns'
 import { hasTraits } from './filters'
-import { getListing } from './listings'
+import { visibleListing } from './listings'
 
 const MATCH_KM = 10
 
 /** When a stray can have been found, in days since the cat was last seen. People misremember. */
 const FOUND_AFTER_DAYS = { least: -2, most: 180 }
+
+type Cat = Pick<ListingSummary, 'kind' | 'status' | 'coat' | 'lastSeenOn' | 'lat' | 'lng'> & {
+  authorId: string
+}
 
 /** The open listings of the opposite kind that may be about the same cat, nearest first. */
 export async function listMatches(
@@ -25,7 +29,9 @@ export async function listMatches(
   viewer: ViewerId,
   { id, ...page }: PageInput & { id: string }
 ): Promise<Page<ListingSummary>> {
-  const { kind, status, author, coat, lastSeenOn, lat, lng } = await getListing(db, viewer, id)
+  const { kind, status, coat, lat, lng, lastSeenOn, authorId } = await db.one<Cat>(sql`
+    SELECT kind, status, coat, lat, lng, last_seen_on AS "lastSeenOn", author_id AS "authorId"
+    FROM (${visibleListing(viewer, id)}) l`)
   if (status !== 'open' || !lastSeenOn) return { items: [], nextCursor: null }
 
   const { least, most } = FOUND_AFTER_DAYS
@@ -36,7 +42,7 @@ export async function listMatches(
   const where = sql`${hasTraits([[sought.kind], ['open']])}
     AND l.last_seen_on BETWEEN ${addDays(lastSeenOn, sought.from)} AND ${addDays(lastSeenOn, sought.to)}
     AND (l.coat IS NULL OR l.coat = ANY (${coat ? coatsLike(coat) : coats}))
-    AND l.author_id <> ${author.id} AND ${visibleTo(viewer, 'l')}`
+    AND l.author_id <> ${authorId} AND ${visibleTo(viewer, 'l')}`
   return listNearest(
     db,
     { table: 'listings', alias: 'l', columns: summaryColumns(viewer), where },

@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag'
+import { jsonInstant } from '../../db/instants'
 import { listingCardOf } from '../listings/columns'
 import { memberSummaryOf } from '../members/summary'
 import { photosOf } from '../photos/columns'
@@ -17,7 +18,8 @@ const comments = {
 }
 
 const sameForEveryone = sql`
-  p.id, p.text, p.hidden, p.created_at AS "createdAt", p.edited_at AS "editedAt",
+  p.id, p.text, p.hidden,
+  ${jsonInstant('p.created_at')} AS "createdAt", ${jsonInstant('p.edited_at')} AS "editedAt",
   ${memberSummaryOf('p.author_id')} AS author, ${photosOf('posts', 'p.id')} AS photos`
 
 /** The select list of a `Post`, for `posts p`. */

@@ -1,36 +1,42 @@
-import { ApiError, type Input, type Page, type Post } from '@whiskerhood/shared'
+import { ApiError, type Input, type Page, type PageInput, type Post } from '@whiskerhood/shared'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
-import { newestFirst, paging, type Paging } from '../../db/paging'
+import { asJson, JsonPage, type JsonRow } from '../../db/json-page'
+import { newestFirst, paging, type Keyset } from '../../db/paging'
 import { getMemberSummary } from '../members/summary'
-import { visibleTo, type ViewerId } from '../visibility'
+import { visibleTo, withViewer, type ViewerId } from '../visibility'
 import { postColumns } from './columns'
 import { followedPostIds } from './following'
 
-export const postOrder = newestFirst('p.created_at', 'p.id')
-
-export const listPosts = async (
+/** A page of the `posts p` that meet a condition, newest first. */
+export async function listPosts(
   db: Queries,
-  viewer: ViewerId,
-  page: Paging<Post>,
-  condition: Sql
-) =>
-  page.toPage(
-    await db.all(sql`
-      SELECT ${postColumns(viewer)} FROM posts p
-      WHERE ${condition} AND ${page.after} AND ${visibleTo(viewer, 'p')}
-      ORDER BY ${page.orderBy} LIMIT ${page.size}`)
-  )
+  viewerId: string | undefined,
+  input: PageInput,
+  condition: (viewer: ViewerId, page: Keyset) => Sql
+): Promise<Page<Post>> {
+  type Row = JsonRow & Pick<Post, 'id' | 'createdAt'>
+  const page = paging<Row>(newestFirst('p.created_at', 'p.id'), input)
+  const query = (viewer: ViewerId) => sql`
+    SELECT p.id, p.created_at AS "createdAt", ${asJson(postColumns(viewer))} FROM posts p
+    WHERE ${condition(viewer, page)} AND ${page.after} AND ${visibleTo(viewer, 'p')}
+    ORDER BY ${page.orderBy} LIMIT ${page.size}`
+  return new JsonPage(page.toPage(await db.all(withViewer(viewerId, query))))
+}
 
 export async function listFeed(
   db: Queries,
   viewerId: string | undefined,
   input: Input<'listFeed'>
 ): Promise<Page<Post>> {
-  const page = paging<Post>(postOrder, input)
-  if (input.scope === 'all') return listPosts(db, viewerId, page, sql`TRUE`)
+  if (input.scope === 'all') return listPosts(db, viewerId, input, () => sql`TRUE`)
   if (!viewerId) throw new ApiError('unauthorized')
-  return listPosts(db, viewerId, page, sql`p.id = ANY (ARRAY(${followedPostIds(viewerId, page)}))`)
+  return listPosts(
+    db,
+    viewerId,
+    input,
+    (viewer, page) => sql`p.id = ANY (ARRAY(${followedPostIds(viewer, page)}))`
+  )
 }
 
 export async function listMemberPosts(
@@ -38,8 +44,7 @@ export async function listMemberPosts(
   viewerId: string,
   input: Input<'listMemberPosts'>
 ): Promise<Page<Post>> {
-  const page = paging<Post>(postOrder, input)
-  const posts = await listPosts(db, viewerId, page, sql`p.author_id = ${input.id}`)
+  const posts = await listPosts(db, viewerId, input, () => sql`p.author_id = ${input.id}`)
   if (posts.items.length === 0) await getMemberSummary(db, viewerId, input.id)
   return posts
 }

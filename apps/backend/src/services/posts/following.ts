@@ -1,7 +1,6 @@
-import type { Post } from '@whiskerhood/shared'
 import sql, { raw, type Sql } from 'sql-template-tag'
-import type { Paging } from '../../db/paging'
-import { visibleTo } from '../visibility'
+import type { Keyset } from '../../db/paging'
+import { visibleTo, type ViewerId } from '../visibility'
 
 /** From this many follows on, a page of their posts is likely among the newest of everyone's. */
 const MANY_FOLLOWS = raw('500')
@@ -13,11 +12,11 @@ const RECENT_POSTS = raw('5000')
  * - `recent` picks them out of everyone's newest posts, and stands if that fills the page;
  * - `merged` finds each followee's newest post, keeps a page of the best authors, and merges theirs.
  */
-export function followedPostIds(viewerId: string, page: Paging<Post>): Sql {
-  const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${viewerId}`
+export function followedPostIds(viewer: ViewerId, page: Keyset): Sql {
+  const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${viewer}`
   const newest = (condition: Sql, count: Sql) => sql`(
     SELECT p.id, p.created_at, p.author_id FROM posts p
-    WHERE ${condition} AND ${page.after} AND ${visibleTo(viewerId, 'p')}
+    WHERE ${condition} AND ${page.after} AND ${visibleTo(viewer, 'p')}
     ORDER BY ${page.orderBy} LIMIT ${count})`
 
   // A full page of authors already gives a page of posts, so no older post can be on it.

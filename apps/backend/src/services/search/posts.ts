@@ -1,22 +1,22 @@
 import type { Input, Page, Post } from '@whiskerhood/shared'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
-import { paging, type Paging } from '../../db/paging'
-import { listPosts, postOrder } from '../posts/feeds'
-import { visibleTo } from '../visibility'
+import type { Keyset } from '../../db/paging'
+import { listPosts } from '../posts/feeds'
+import { visibleTo, type ViewerId } from '../visibility'
 
 /**
  * An array of the ids of one page of matching posts. The index gives matches in no order, and a
  * common word has too many to sort. So this looks at the last hour or two, then at ever longer
  * spans, and stops at the first that fills a page. Only a rare word is looked up in all of time.
  */
-function matchingPostIds(viewerId: string, words: string, page: Paging<Post>): Sql {
+function matchingPostIds(viewer: ViewerId, words: string, page: Keyset): Sql {
   const newestMatches = (when: Sql) => sql`ARRAY(
     WITH p AS MATERIALIZED (
       SELECT id, created_at, author_id, hidden, deleted_at FROM posts
       WHERE search_words(text) @@ (TABLE sought) AND ${when}
     )
-    SELECT p.id FROM p WHERE ${page.after} AND ${visibleTo(viewerId, 'p')}
+    SELECT p.id FROM p WHERE ${page.after} AND ${visibleTo(viewer, 'p')}
     ORDER BY ${page.orderBy} LIMIT ${page.size})`
 
   return sql`(
@@ -36,11 +36,10 @@ export function searchPosts(
   viewerId: string,
   input: Input<'searchPosts'>
 ): Promise<Page<Post>> {
-  const page = paging<Post>(postOrder, input)
   return listPosts(
     db,
     viewerId,
-    page,
-    sql`p.id = ANY (${matchingPostIds(viewerId, input.q, page)})`
+    input,
+    (viewer, page) => sql`p.id = ANY (${matchingPostIds(viewer, input.q, page)})`
   )
 }
