@@ -27,9 +27,14 @@ export function AnswerStep({ uri, verdict, error, fillsEditor, onNewPhoto }: Pro
     navigation.dispatch(StackActions.popTo('CatEditor', { detectedBreed: breed }, { merge: true }))
 
   const footer = breed ? (
-    <View className="flex-row gap-3">
-      <Button variant="outline" label={t('detector.newPhoto')} onPress={onNewPhoto} />
-      <View className="flex-1">
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        variant="outline"
+        className="grow"
+        label={t('detector.newPhoto')}
+        onPress={onNewPhoto}
+      />
+      <View className="shrink grow">
         {fillsEditor ? (
           <Button label={t('detector.use')} onPress={fillEditor} />
         ) : (

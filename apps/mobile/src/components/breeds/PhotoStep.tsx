@@ -42,19 +42,19 @@ export function PhotoStep({ access, onPhoto }: Props) {
   }
 
   const footer = (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         variant={hasCamera ? 'outline' : 'primary'}
         icon={Images}
         label={t('photos.gallery')}
-        className={hasCamera ? undefined : 'flex-1'}
+        className="grow"
         onPress={() => pickPhoto().catch(showError)}
       />
       {hasCamera && (
         <Button
           icon={Camera}
           label={t('detector.take')}
-          className="flex-1"
+          className="shrink grow"
           isDisabled={status === 'starting'}
           isBusy={status === 'taking'}
           onPress={takePhoto}

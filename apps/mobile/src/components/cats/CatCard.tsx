@@ -40,7 +40,7 @@ export function CatCard({ cat }: { cat: OwnCat }) {
             {cat.name}
           </Text>
           {[breed, age].filter(Boolean).map((fact, index) => (
-            <Text key={index} variant="small" color="muted" numberOfLines={2}>
+            <Text key={index} variant="small" color="muted">
               {fact}
             </Text>
           ))}

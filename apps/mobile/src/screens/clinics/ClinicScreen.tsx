@@ -38,17 +38,18 @@ export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
   const review = () => asMember(() => navigation.navigate('Review', { id }))
 
   const footer = (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       {phone && (
         <Button
           variant="outline"
           icon={Phone}
+          className="grow"
           label={t('clinics.call')}
           onPress={() => openLink(`tel:${phone}`)}
         />
       )}
       <Button
-        className="flex-1"
+        className="shrink grow"
         label={t(hasReviewed ? 'reviews.edit' : 'reviews.write')}
         onPress={review}
       />
