@@ -88,10 +88,11 @@ test("saving a cat keeps its growing estimate and another phone's edit", async (
   await field(page, 'Name').fill('Pep')
   await maya.api.editCat({ id, breed: 'Bengal' })
   await button(page, 'Save').click()
+  await expect
+    .poll(async () => (await maya.api.listCatChanges({})).records)
+    .toMatchObject([{ name: 'Pep', breed: 'Bengal', ageEstimate }])
+  await expect(button(page, 'Save')).toBeHidden()
   await expect(text(page, 'Bengal')).toBeVisible()
-  expect((await maya.api.listCatChanges({})).records).toMatchObject([
-    { name: 'Pep', breed: 'Bengal', ageEstimate },
-  ])
 })
 
 test('a cat added offline survives a restart, and a new phone has all of it offline', async ({
