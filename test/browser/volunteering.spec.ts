@@ -2,6 +2,7 @@ import { addDays, today } from '@whiskerhood/shared'
 import { addEvent, inHours } from '../../apps/backend/test/support/community'
 import { addListing } from '../../apps/backend/test/support/listings'
 import { expect, test } from './support/fixtures'
+import { goOffline } from './support/network'
 import { pick } from './support/pickers'
 import { answerDialog, article, button, field, heading, option, text } from './support/screen'
 
@@ -13,7 +14,11 @@ test('acceptance 7: a third member is told that the event is full', async ({ ser
   const page = await openApp({ as: priya, at: '/profile' })
   await button(page, 'Volunteer Events').click()
   await button(page, 'Use my location').click()
+  await expect(button(page, /^Shelter clean/)).toBeVisible()
+  const goOnline = await goOffline(page, server)
   await button(page, /^Shelter clean/).click()
+  await expect(heading(page, 'Shelter clean')).toBeVisible()
+  await goOnline()
   await button(page, 'Join').click()
   await expect(text(page, 'Event is full')).toBeVisible()
   await expect(text(page, '2 of 2 joined')).toBeVisible()
@@ -35,14 +40,21 @@ test('a moderator publishes an event in another time zone, changes it and cancel
 }) => {
   const [ruth, maya] = await Promise.all([server.moderator(), server.member()])
   const day = addDays(today(), 5)
-  const page = await openApp({ as: ruth, at: '/moderation/events', timezoneId: 'Europe/London' })
+  const osaka = { lat: 34.69, lng: 135.5 }
+  const page = await openApp({
+    as: ruth,
+    at: '/moderation/events',
+    timezoneId: 'Europe/London',
+    location: osaka,
+  })
   await button(page, 'New event').click()
   await field(page, 'Title').fill('Open day')
   await field(page, 'Description').fill('Show visitors around.')
   await field(page, 'Number of spots').fill('many')
   await field(page, 'Meeting place').fill('The old dairy')
   await button(page, 'Use my location').click()
-  await field(page, 'Time zone').fill('asia/tokyo')
+  await expect(option(page, 'Tokyo time')).toBeChecked()
+  await expect(option(page, 'London time')).not.toBeChecked()
   await button(page, 'Save').click()
   await expect(text(page, 'Enter a whole number from 1 to 999.')).toBeVisible()
   await expect(text(page, 'Choose a day and a time.')).toHaveCount(2)

@@ -1,4 +1,4 @@
-import { instantAt, knownTimeZone, wallClockAt } from '@whiskerhood/shared'
+import { instantAt, wallClockAt } from '@whiskerhood/shared'
 
 export const phoneTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone
 
@@ -25,10 +25,8 @@ export function toPicked<Name extends string>(
 export function fromPicked<Name extends string>(
   names: readonly Name[],
   picked: Picked<NoInfer<Name>>,
-  typedTimeZone: string
+  timeZone: string
 ): Record<string, string> {
-  // An unknown zone has an error of its own.
-  const timeZone = knownTimeZone(typedTimeZone) ?? phoneTimeZone()
   return Object.fromEntries(
     names.map(name => {
       const clock = { day: picked[name], time: picked[`${name}Time`] }

@@ -20,6 +20,7 @@ import { PinField } from '../places/PinField'
 import { FormScreen } from '../ui/FormScreen'
 import { MomentFields } from '../ui/MomentFields'
 import { TextField } from '../ui/TextField'
+import { TimeZoneField } from './TimeZoneField'
 
 const moments = ['startsAt', 'endsAt'] as const
 
@@ -91,13 +92,7 @@ export function EventForm({ event }: { event?: VolunteerEvent }) {
       />
       <PinField control={control} name="pin" label={t('editors.pin')} />
       <MomentFields names={moments} />
-      <TextField
-        control={control}
-        name="timeZone"
-        label={t('eventEditor.timeZone')}
-        hint={t('eventEditor.timeZoneHint')}
-        autoCorrect={false}
-      />
+      <TimeZoneField savedZone={event?.timeZone} />
       {!isNew && <ChangeReasonField />}
     </FormScreen>
   )

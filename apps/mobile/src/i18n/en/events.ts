@@ -37,6 +37,7 @@ export const eventEditor = {
   capacity: 'Number of spots',
   place: 'Meeting place',
   timeZone: 'Time zone',
+  timeOf: '{{city}} time',
   timeZoneHint: 'The start and the end are by the clocks in this zone.',
   saved: 'Event saved',
   cancel: 'Cancel event',

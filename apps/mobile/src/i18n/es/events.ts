@@ -46,6 +46,7 @@ export const eventEditor = {
   capacity: 'Número de plazas',
   place: 'Punto de encuentro',
   timeZone: 'Zona horaria',
+  timeOf: 'Hora de {{city}}',
   timeZoneHint: 'El inicio y el final siguen la hora de esta zona.',
   saved: 'Evento guardado',
   cancel: 'Cancelar evento',

@@ -1,0 +1,16 @@
+import lookUpTimeZone from '@photostructure/tz-lookup'
+import { knownTimeZone, type Point, type Translated } from '@whiskerhood/shared'
+import { cityList } from './cities'
+
+/** The zone at a point. The map is coarse, so its zones of the open sea are not believed on a coast. */
+export function timeZoneAt({ lat, lng }: Point): string | undefined {
+  const zone = lookUpTimeZone(lat, lng)
+  return zone.startsWith('Etc/') ? undefined : knownTimeZone(zone)
+}
+
+/** The city that a zone is named after. */
+export function cityOfTimeZone(zone: string): Translated {
+  const name = zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+  const city = cityList().all.find(each => each.name.en === name)
+  return city?.name ?? { en: name, es: name }
+}
