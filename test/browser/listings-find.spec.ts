@@ -132,6 +132,7 @@ test('an alert area is offered once, then changed and removed in Settings', asyn
   await button(page, 'Alert me').click()
   await expect(button(page, 'Alert me')).toBeHidden()
   expect(await areaOnServer()).toEqual({ ...snapToGrid(bristol), radiusKm: 10 })
+  await heading(page, /^No missing cats/).waitFor()
   await addListing(await server.member(), { name: 'Biscuit' })
   await expect(article(page, 'Biscuit')).toBeVisible()
 

@@ -104,6 +104,7 @@ test("a guest's report survives a restart and is published by signing in", async
   await button(page, 'Mark as found').waitFor()
   await button(page, 'Back').click()
   await expect(article(page, 'Slipped out')).toContainText('under 1 km')
+  await expect(button(page, 'My cat is missing')).toBeHidden()
 })
 
 test('a littermate starts with the place and contact of the last listing', async ({

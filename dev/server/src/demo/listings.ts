@@ -69,7 +69,7 @@ const listings: DemoListing[] = [
     name: 'Clover',
     description:
       'Born in an allotment shed and fostered since she was six weeks old. She fetches hair bands, sleeps on feet, and would love a busy family.',
-    breed: 'Domestic shorthair',
+    breed: 'Domestic (mixed breed)',
     coat: 'calico',
     sex: 'f',
     ageMonths: 5,

@@ -10,7 +10,7 @@ import { PlaceButtons } from './PlaceButtons'
 interface Props {
   /** One sentence on what the place is needed for. */
   why: string
-  /** What can be done without a place. It stands above the question. */
+  /** What can be done without a place. It takes the room of the drawing. */
   header?: ReactNode
   children: (place: Place) => ReactNode
 }
@@ -26,7 +26,7 @@ export function PlaceGate({ why, header, children }: Props) {
   return (
     <ScrollView contentContainerClassName="grow pb-14">
       {header && <View className="px-4 pt-2">{header}</View>}
-      <EmptyState title={t('places.title')} body={why}>
+      <EmptyState scene={header ? null : 'box'} title={t('places.title')} body={why}>
         <PlaceButtons {...choice} />
         <Text variant="caption" color="muted" className="text-center">
           {t('places.privacy')}

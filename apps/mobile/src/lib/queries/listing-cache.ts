@@ -1,6 +1,7 @@
 import type { Listing, ListingSummary } from '@whiskerhood/shared'
-import { changeCached, changeLists, itemsOf, removeFromLists, type Pages } from './cache'
+import { changeCached, changeLists, removeFromLists } from './cache'
 import { keys } from './keys'
+import { listedUnder } from './listed'
 import { changePosts } from './post-cache'
 import { invalidate, queryClient } from './query-client'
 
@@ -33,9 +34,6 @@ export function forgetListing(id: string): void {
 
 /** The listing as far as a cached list knows it. */
 export function findListed(id: string): Listing | undefined {
-  const summary = queryClient
-    .getQueriesData<Pages<ListingSummary>>({ queryKey: keys.listings.lists })
-    .flatMap(([, list]) => itemsOf(list))
-    .find(listing => listing.id === id)
+  const summary = listedUnder<ListingSummary>(keys.listings.lists).find(each => each.id === id)
   return summary && { phone: null, catId: null, relistedAsId: null, ...summary }
 }

@@ -29,14 +29,14 @@ export function FilterSheet<Typed extends FieldValues, Chosen extends Partial<Li
   return (
     <Sheet title={title} onClose={onClose}>
       {children}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="outline"
           label={t('listingFilters.clear')}
           onPress={() => apply(cleared)}
         />
         <Button
-          className="flex-1"
+          className="grow"
           label={t('listingFilters.apply')}
           onPress={form.handleSubmit(apply)}
         />

@@ -7,9 +7,9 @@ export function AuthorActions({ listing }: { listing: ListingHead }) {
   const { edit, succeed, listAgain, isBusy } = useAuthorActions(listing)
   if (listing.status !== 'open') return <Button variant="outline" isBusy={isBusy} {...listAgain} />
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <Button variant="outline" {...edit} />
-      <Button className="flex-1" isBusy={isBusy} {...succeed} />
+      <Button className="grow" isBusy={isBusy} {...succeed} />
     </View>
   )
 }
