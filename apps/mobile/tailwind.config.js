@@ -17,7 +17,6 @@ module.exports = {
       heavy: 'Inter_700Bold',
     },
     fontSize: {
-      hero: ['30px', '38px'],
       section: ['24px', '32px'],
       title: ['20px', '28px'],
       header: ['18px', '24px'],

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures'
 import { button, heading, option, tab, text } from './support/screen'
+import { showIn } from './support/theme'
 
 const LIGHT_INK = 'rgb(31, 41, 51)'
 const DARK_INK = 'rgb(240, 246, 252)'
@@ -27,7 +28,7 @@ test('until a choice is made, both follow the phone', async ({ openApp }) => {
   const page = await openApp({ at: '/settings', locale: 'es-MX', colorScheme: 'dark' })
   await expect(heading(page, 'Ajustes')).toHaveCSS('color', DARK_INK)
   await expect(button(page, /^Contacto/)).toBeVisible()
-  await page.emulateMedia({ colorScheme: 'light' })
+  await showIn(page, 'light')
   await expect(heading(page, 'Ajustes')).toHaveCSS('color', LIGHT_INK)
 
   const inFrench = await openApp({ at: '/settings', locale: 'fr-FR' })

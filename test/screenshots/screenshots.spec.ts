@@ -1,6 +1,6 @@
 import { languages } from '@whiskerhood/shared'
 import { expect } from '../browser/support/fixtures'
-import { colorSchemes, showIn } from '../tour/theme'
+import { colorSchemes, showIn } from '../browser/support/theme'
 import { tour } from '../tour/walk'
 import { saveSheet } from './sheet'
 

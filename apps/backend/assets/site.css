@@ -91,6 +91,8 @@ a {
 }
 .site-header .column {
   display: flex;
+  min-height: 57px;
+  flex-wrap: wrap;
   justify-content: space-between;
   padding-block: 6px;
 }
@@ -98,7 +100,7 @@ a {
   display: flex;
   align-items: center;
   gap: 6px;
-  font-size: 1.25rem;
+  font-size: 20px;
   font-weight: 700;
 }
 .site-footer {

@@ -6,6 +6,7 @@ import { relaySockets } from './network'
 import { servePreview } from './preview-site'
 import { installPushRecorder } from './push-recorder'
 import { storedSession } from './stored-session'
+import { shareMediaQueries } from './theme'
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts with this member's token already on the phone. */
@@ -61,6 +62,7 @@ export const test = base.extend<Fixtures, { previewOrigin: string }>({
         await context.addInitScript(url => (globalThis.whiskerhoodServerUrl = url), server.url)
         await context.addInitScript(installPushRecorder, notifications)
         await context.addInitScript(given => (globalThis.whiskerhoodLocation = given), location)
+        await context.addInitScript(shareMediaQueries)
         const page = await context.newPage()
         pages.push(page)
         page.on('pageerror', error => faults.push(error.stack ?? error.message))

@@ -47,7 +47,7 @@ export function TabBar({
             <View className={clsx('rounded-full px-3.5 py-1', isActive && 'bg-primary/15')}>
               <Icon of={look.icon} size={22} color={color} />
             </View>
-            <Text variant="tab" color={color} maxFontSizeMultiplier={1.2} className="text-center">
+            <Text variant="tab" color={color} className="text-center">
               {t(look.label)}
             </Text>
           </Pressable>

@@ -68,8 +68,8 @@ export const artwork = {
 /** Grounds for initials, which are drawn in `on-highlight`. */
 export const avatarColors = ['#FFE4B2', '#CDE8D5', '#D6E4F7', '#F9D6D0', '#E4DAF5', '#CDEBEA']
 
-/** Text grows with the system's size up to double. Beyond that, bars leave a screen no room. */
-export const MAX_TEXT_SCALE = 2
+/** How far text grows with the system's size. Beyond this, a small phone breaks words in two. */
+export const maxTextScale = { body: 2, title: 1.7, section: 1.5, bar: 1.3, tab: 1.2 }
 
 export const shadows = {
   raised: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },

@@ -37,7 +37,7 @@ export function Button(props: ButtonProps) {
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70',
         box,
         isDisabled && 'opacity-40',
         props.className

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 import { useColors } from '../../hooks/use-theme'
 import { artwork } from '../../theme/tokens'
@@ -54,10 +55,16 @@ const scenes = {
 
 export type Scene = keyof typeof scenes
 
+/** On a screen lower than this, a full drawing would push the action under it out of view. */
+const SHORT_SCREEN = 680
+
 /** The small picture of an empty or failed screen. */
-export const Drawing = ({ scene }: { scene: Scene }) => (
-  <Svg width={160} height={160} viewBox="0 0 160 160" aria-hidden>
-    <Circle cx={80} cy={80} r={80} fill={useColors().tint} />
-    {scenes[scene]}
-  </Svg>
-)
+export function Drawing({ scene }: { scene: Scene }) {
+  const side = useWindowDimensions().height < SHORT_SCREEN ? 96 : 160
+  return (
+    <Svg width={side} height={side} viewBox="0 0 160 160" aria-hidden>
+      <Circle cx={80} cy={80} r={80} fill={useColors().tint} />
+      {scenes[scene]}
+    </Svg>
+  )
+}

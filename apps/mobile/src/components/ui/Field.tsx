@@ -1,5 +1,7 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useDevice } from '../../device/device'
+import { Faults } from './ScrollingColumn'
 import { Text } from './Text'
 
 interface Props extends PropsWithChildren {
@@ -11,14 +13,21 @@ interface Props extends PropsWithChildren {
 
 /** The frame of any form control: its label above, and its error or hint below. */
 export function Field({ label, hint, error, counter, children }: Props) {
+  const { announce } = useDevice()
+  const faults = use(Faults)
+  const frame = useRef<View>(null)
   const note = error ?? hint
+
   // A phone's screen reader does not speak an alert by itself.
   useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`)
-  }, [label, error])
+    if (error) announce(`${label}: ${error}`)
+  }, [announce, label, error])
+  useEffect(() => {
+    if (error && frame.current) return faults?.add(frame.current)
+  }, [faults, error])
 
   return (
-    <View>
+    <View ref={frame}>
       <Text variant="smallStrong" className="pb-1.5">
         {label}
       </Text>

@@ -3,7 +3,7 @@ import { use, type Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 import { useDevice } from '../../device/device'
 import { useColors } from '../../hooks/use-theme'
-import { MAX_TEXT_SCALE } from '../../theme/tokens'
+import { maxTextScale } from '../../theme/tokens'
 import { InsideSheet } from './Sheet'
 
 /** A bare text input in the app's type and colours. */
@@ -13,7 +13,7 @@ export function Input({ className, ...props }: TextInputProps & { ref?: Ref<Text
   const Base = use(InsideSheet) ? SheetTextInput : TextInput
   return (
     <Base
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxTextScale.body}
       placeholderTextColor={colors.muted}
       cursorColor={colors.link}
       className={clsx('font-regular text-input text-ink outline-none', className)}

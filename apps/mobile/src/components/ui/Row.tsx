@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { Children, type PropsWithChildren, type ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Card } from './Card'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -18,11 +18,16 @@ interface Props {
 
 const layout = 'min-h-14 flex-row items-center gap-3 px-4 py-2'
 
+/** The screen's width over its text scale, below which a long word needs the icon's room. */
+const CRAMPED = 200
+
 /** A line of a settings list or a menu. */
 export function Row({ label, detail, icon, end, isDestructive, onPress }: Props) {
+  const { width, fontScale } = useWindowDimensions()
+  const hasRoom = width / fontScale >= CRAMPED
   const content = (
     <>
-      {icon && <Icon of={icon} size={22} color={isDestructive ? 'danger' : 'muted'} />}
+      {icon && hasRoom && <Icon of={icon} size={22} color={isDestructive ? 'danger' : 'muted'} />}
       <View className="flex-1">
         <Text color={isDestructive ? 'danger' : 'ink'}>{label}</Text>
         {detail ? (

@@ -4,18 +4,13 @@ import X from 'lucide-react-native/icons/x'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { maxTextScale } from '../../theme/tokens'
 import { Header } from './Header'
 import { IconButton } from './IconButton'
+import { ScrollingColumn } from './ScrollingColumn'
 import { Text } from './Text'
-
-/** Between the caret and the keyboard: the footer, and a line for the field's error. */
-const CARET_CLEARANCE = 120
 
 interface Props extends PropsWithChildren {
   title: ReactNode
@@ -56,7 +51,12 @@ export function Screen({ title, actions, footer, scrolls, isTask, children }: Pr
         />
         <View className="flex-1 pr-2">
           {typeof title === 'string' ? (
-            <Text role="heading" variant="header" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="header"
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxTextScale.bar}
+            >
               {title}
             </Text>
           ) : (
@@ -66,16 +66,11 @@ export function Screen({ title, actions, footer, scrolls, isTask, children }: Pr
         {actions}
       </Header>
       {scrolls ? (
-        <>
-          <KeyboardAwareScrollView
-            bottomOffset={CARET_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.column}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottom }}>{bar}</KeyboardStickyView>
-        </>
+        <ScrollingColumn
+          footer={<KeyboardStickyView offset={{ opened: bottom }}>{bar}</KeyboardStickyView>}
+        >
+          {children}
+        </ScrollingColumn>
       ) : (
         // The keyboard covers the home bar, so the room kept for that is given back.
         <KeyboardAvoidingView
@@ -91,7 +86,4 @@ export function Screen({ title, actions, footer, scrolls, isTask, children }: Pr
   )
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  column: { flexGrow: 1, gap: 16, padding: 16 },
-})
+const styles = StyleSheet.create({ fill: { flex: 1 } })

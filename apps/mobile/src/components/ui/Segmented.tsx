@@ -1,6 +1,6 @@
 import { clsx } from 'clsx'
-import { Pressable, View } from 'react-native'
-import { shadows } from '../../theme/tokens'
+import { Pressable, useWindowDimensions, View } from 'react-native'
+import { maxTextScale, shadows } from '../../theme/tokens'
 import { Text } from './Text'
 
 interface Props<Value> {
@@ -14,6 +14,8 @@ interface Props<Value> {
 /** One choice among two or three, all in view. */
 export function Segmented<Value extends string>(props: Props<Value>) {
   const { label, options, value, labelOf, onChange } = props
+  // Equal shares would break the longest of some enlarged labels in two.
+  const share = useWindowDimensions().fontScale > 1 ? 'flex-auto' : 'flex-1'
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-track">
       {options.map(option => {
@@ -24,7 +26,7 @@ export function Segmented<Value extends string>(props: Props<Value>) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option)}
-            className="min-h-11 flex-1 p-1 active:opacity-70"
+            className={clsx('min-h-11 p-1 active:opacity-70', share)}
           >
             <View
               style={isChosen && shadows.raised}
@@ -33,6 +35,7 @@ export function Segmented<Value extends string>(props: Props<Value>) {
               <Text
                 variant="smallStrong"
                 color={isChosen ? 'ink' : 'muted'}
+                maxFontSizeMultiplier={maxTextScale.bar}
                 className="text-center"
               >
                 {labelOf(option)}

@@ -19,7 +19,7 @@ export const TabScreen = ({ title, hasMark, actions, children }: Props) => (
     <Header>
       <View className="flex-1 flex-row items-center gap-1.5 pl-3">
         {hasMark && <Mark size={30} />}
-        <Text role="heading" variant="tabHeader" maxFontSizeMultiplier={1.3} className="shrink">
+        <Text role="heading" variant="tabHeader" allowFontScaling={!hasMark} className="shrink">
           {title}
         </Text>
       </View>

@@ -1,10 +1,9 @@
 import { clsx } from 'clsx'
 import { Text as NativeText, type TextProps } from 'react-native'
 import { useColors } from '../../hooks/use-theme'
-import { MAX_TEXT_SCALE, type ColorRole } from '../../theme/tokens'
+import { maxTextScale, type ColorRole } from '../../theme/tokens'
 
 const variants = {
-  hero: 'font-heavy text-hero',
   section: 'font-strong text-section',
   title: 'font-strong text-title',
   tabHeader: 'font-heavy text-title',
@@ -18,6 +17,12 @@ const variants = {
   tab: 'font-strong text-tab',
 }
 
+/** Large type grows less than small, as the system's own does. */
+const scaleLimits: Partial<Record<keyof typeof variants, number>> = {
+  ...maxTextScale,
+  tabHeader: maxTextScale.bar,
+}
+
 interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof variants
   color?: ColorRole
@@ -25,7 +30,7 @@ interface Props extends Omit<TextProps, 'style'> {
 
 export const Text = ({ variant = 'body', color = 'ink', className, ...props }: Props) => (
   <NativeText
-    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    maxFontSizeMultiplier={scaleLimits[variant] ?? maxTextScale.body}
     className={clsx(variants[variant], className)}
     style={{ color: useColors()[color] }}
     {...props}

@@ -38,6 +38,7 @@ export function TextField<Values extends FieldValues>(props: Props<Values>) {
         {...input}
         ref={ref}
         aria-label={label}
+        accessibilityHint={error ?? hint}
         value={text}
         onChangeText={typed => {
           onChange(typed)

@@ -1,8 +1,9 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDevice } from '../../device/device'
 import { dismiss, useOverlays } from '../../store/overlays'
 import { motion, shadows } from '../../theme/tokens'
 import { Text } from './Text'
@@ -13,15 +14,16 @@ const BAR_CLEARANCE = 88
 const readingTimeOf = (text: string) => 2500 + text.length * 40
 
 export function ToastHost() {
+  const { announce } = useDevice()
   const toast = useOverlays(state => state.toast)
   const { bottom } = useSafeAreaInsets()
 
   useEffect(() => {
     if (!toast) return
-    AccessibilityInfo.announceForAccessibility(toast.text)
+    announce(toast.text)
     const timer = setTimeout(() => dismiss('toast'), readingTimeOf(toast.text))
     return () => clearTimeout(timer)
-  }, [toast])
+  }, [announce, toast])
 
   if (!toast) return null
   return (

@@ -37,9 +37,9 @@ export const trouble = {
 
 export const time = {
   now: 'now',
-  minutes: '{{value}} min',
-  hours: '{{value}} h',
-  days: '{{value}} d',
+  minutes: '{{value}}\u00A0min',
+  hours: '{{value}}\u00A0h',
+  days: '{{value}}\u00A0d',
 }
 
 export const pickers = { date: 'Choose a date', time: 'Choose a time', clear: 'Clear {{label}}' }

@@ -38,9 +38,9 @@ export const trouble = {
 
 export const time = {
   now: 'ahora',
-  minutes: '{{value}} min',
-  hours: '{{value}} h',
-  days: '{{value}} d',
+  minutes: '{{value}}\u00A0min',
+  hours: '{{value}}\u00A0h',
+  days: '{{value}}\u00A0d',
 }
 
 export const pickers = {
