@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useLanguage } from '../../hooks/use-language'
+import { cityList } from '../../lib/places/cities'
 import { cityOfTimeZone, timeZoneAt } from '../../lib/places/time-zones'
 import { phoneTimeZone } from '../../lib/schedule'
 import { ChoiceField } from '../ui/ChoiceField'
@@ -34,7 +35,9 @@ export function TimeZoneField({ savedZone }: { savedZone?: string }) {
       label={t('eventEditor.timeZone')}
       hint={t('eventEditor.timeZoneHint')}
       options={[...new Set([pinZone, firstZone, phoneTimeZone()])]}
-      labelOf={zone => t('eventEditor.timeOf', { city: cityOfTimeZone(zone)[language] })}
+      labelOf={zone =>
+        t('eventEditor.timeOf', { city: cityOfTimeZone(zone, cityList().all)[language] })
+      }
     />
   )
 }
