@@ -15,10 +15,10 @@ export const breedTermsOf = (breed?: string | null): string[] =>
 export const bornMonthsAgo = (months: number | null): Sql =>
   sql`(current_date - make_interval(months => ${months}))::date`
 
-/** Whether `listings l` has a trait from each group. Traits hold no quotes, so none is escaped. */
-export function hasTraits(groups: readonly (readonly string[])[]): Sql {
+/** A query for a trait from each group. Traits hold no quotes, so none is escaped. */
+export function oneOfEach(groups: readonly (readonly string[])[]): Sql {
   const query = groups.map(group => `(${group.map(trait => `'${trait}'`).join('|')})`).join('&')
-  return sql`l.traits @@ ${query}::tsquery`
+  return sql`${query}::tsquery`
 }
 
 function isAged(group: AgeGroup): Sql {
@@ -38,9 +38,10 @@ function hasWords(words: string): Sql {
 export function passesFilters(search: Input<'listListingPins'>): Sql {
   const { kind, status, breed, sex, age, coat, goodWith = [], words } = search
   const required = [sex, coat, ...goodWith, ...breedTermsOf(breed)].flatMap(trait => trait ?? [])
+  const traits = [kind, ...(status ? [status] : []), ...required.map(trait => [trait])]
   return join(
     [
-      hasTraits([kind, ...(status ? [status] : []), ...required.map(trait => [trait])]),
+      sql`l.traits @@ ${oneOfEach(traits)}`,
       sql`(l.ended_at > now() - make_interval(days => ${DAYS_LISTED_AFTER_ENDING})) IS NOT FALSE`,
       ...(age ? [isAged(age)] : []),
       ...(words ? [hasWords(words)] : []),

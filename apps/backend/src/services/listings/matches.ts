@@ -11,7 +11,7 @@ import type { Queries } from '../../db/database'
 import { listNearest } from '../../db/nearby'
 import { visibleTo, type ViewerId } from '../visibility'
 import { summaryColumns } from './columns'
-import { hasTraits } from './filters'
+import { oneOfEach } from './filters'
 import { visibleListing } from './listings'
 
 const MATCH_KM = 10
@@ -39,9 +39,9 @@ export async function listMatches(
     kind === 'missing'
       ? { kind: 'stray', from: least, to: most }
       : { kind: 'missing', from: -most, to: -least }
-  const where = sql`${hasTraits([[sought.kind], ['open']])}
+  const traits = [[sought.kind], ['unknown', ...(coat ? coatsLike(coat) : coats)]]
+  const where = sql`l.status = 'open' AND match_traits(l.kind, l.coat) @@ ${oneOfEach(traits)}
     AND l.last_seen_on BETWEEN ${addDays(lastSeenOn, sought.from)} AND ${addDays(lastSeenOn, sought.to)}
-    AND (l.coat IS NULL OR l.coat = ANY (${coat ? coatsLike(coat) : coats}))
     AND l.author_id <> ${authorId} AND ${visibleTo(viewer, 'l')}`
   return listNearest(
     db,

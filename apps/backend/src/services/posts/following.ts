@@ -14,6 +14,7 @@ const RECENT_POSTS = raw('5000')
  */
 export function followedPostIds(viewer: ViewerId, page: Keyset): Sql {
   const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${viewer}`
+  const followsMany = sql`(SELECT following_count > ${MANY_FOLLOWS} FROM members WHERE id = ${viewer})`
   const newest = (condition: Sql, count: Sql) => sql`(
     SELECT p.id, p.created_at, p.author_id FROM posts p
     WHERE ${condition} AND ${page.after} AND ${visibleTo(viewer, 'p')}
@@ -25,7 +26,7 @@ export function followedPostIds(viewer: ViewerId, page: Keyset): Sql {
 
   return sql`
     WITH recent AS (
-      SELECT p.id FROM ${newest(sql`EXISTS (${followees} OFFSET ${MANY_FOLLOWS})`, RECENT_POSTS)} p
+      SELECT p.id FROM ${newest(followsMany, RECENT_POSTS)} p
       WHERE (p.author_id IN (${followees})) IS TRUE -- Hashed once, where a join would probe per post.
       LIMIT ${page.size}
     ), authors AS (
