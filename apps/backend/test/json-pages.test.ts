@@ -10,7 +10,7 @@ const awkward = '"}],"nextCursor":"x"} \\ 🐈‍⬛\n<b>ñ</b>'
 const instant = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/
 
 it('lists a post exactly as it is read alone', async () => {
-  const post = await addPost(author, awkward)
+  const post = await addPost(author, { text: awkward })
 
   expect(await author.api.listFeed({})).toEqual({ items: [post], nextCursor: null })
   expect(post.text).toBe(awkward)
