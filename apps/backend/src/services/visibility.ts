@@ -3,12 +3,13 @@ import sql, { raw, type Sql } from 'sql-template-tag'
 /** Whose eyes a query reads with: a member's id, a column that holds one, or nothing for a guest. */
 export type ViewerId = string | Sql | undefined
 
-const sharedViewer = sql`(SELECT id FROM viewer)`
+/** The viewer, anywhere inside `withViewer`. */
+export const sharedViewer = sql`(SELECT id FROM viewer)`
 
 /** For a statement with many conditions, which would each look up whom the viewer does not see. */
-export const withViewer = (id: string | undefined, query: (viewer: ViewerId) => Sql): Sql => sql`
+export const withViewer = (id: string | undefined, query: Sql): Sql => sql`
   WITH viewer AS MATERIALIZED (SELECT ${id}::uuid AS id, unseen_by(${id}) AS unseen)
-  ${query(sharedViewer)}`
+  ${query}`
 
 /** The sub-select makes PostgreSQL work it out once a condition, not once a row. */
 const unseenBy = (viewer: ViewerId) =>

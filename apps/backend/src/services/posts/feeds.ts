@@ -4,22 +4,24 @@ import type { Queries } from '../../db/database'
 import { asJson, JsonPage, type JsonRow } from '../../db/json-page'
 import { newestFirst, paging, type Keyset } from '../../db/paging'
 import { getMemberSummary } from '../members/summary'
-import { visibleTo, withViewer, type ViewerId } from '../visibility'
+import { sharedViewer, visibleTo, withViewer } from '../visibility'
 import { postColumns } from './columns'
 import { followedPostIds } from './following'
 
-/** A page of the `posts p` that meet a condition, newest first. */
+const postJson = asJson(postColumns(sharedViewer))
+
+/** A page of the `posts p` that meet a condition, which may use `sharedViewer`. Newest first. */
 export async function listPosts(
   db: Queries,
   viewerId: string | undefined,
   input: PageInput,
-  condition: (viewer: ViewerId, page: Keyset) => Sql
+  condition: (page: Keyset) => Sql
 ): Promise<Page<Post>> {
   type Row = JsonRow & Pick<Post, 'id' | 'createdAt'>
   const page = paging<Row>(newestFirst('p.created_at', 'p.id'), input)
-  const query = (viewer: ViewerId) => sql`
-    SELECT p.id, p.created_at AS "createdAt", ${asJson(postColumns(viewer))} FROM posts p
-    WHERE ${condition(viewer, page)} AND ${page.after} AND ${visibleTo(viewer, 'p')}
+  const query = sql`
+    SELECT p.id, p.created_at AS "createdAt", ${postJson} FROM posts p
+    WHERE ${condition(page)} AND ${page.after} AND ${visibleTo(sharedViewer, 'p')}
     ORDER BY ${page.orderBy} LIMIT ${page.size}`
   return new JsonPage(page.toPage(await db.all(withViewer(viewerId, query))))
 }
@@ -31,12 +33,7 @@ export async function listFeed(
 ): Promise<Page<Post>> {
   if (input.scope === 'all') return listPosts(db, viewerId, input, () => sql`TRUE`)
   if (!viewerId) throw new ApiError('unauthorized')
-  return listPosts(
-    db,
-    viewerId,
-    input,
-    (viewer, page) => sql`p.id = ANY (ARRAY(${followedPostIds(viewer, page)}))`
-  )
+  return listPosts(db, viewerId, input, page => sql`p.id = ANY (ARRAY(${followedPostIds(page)}))`)
 }
 
 export async function listMemberPosts(

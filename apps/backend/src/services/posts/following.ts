@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag'
 import type { Keyset } from '../../db/paging'
-import { visibleTo, type ViewerId } from '../visibility'
+import { sharedViewer, visibleTo } from '../visibility'
 
 /** From this many follows on, a page of their posts is likely among the newest of everyone's. */
 const MANY_FOLLOWS = raw('500')
@@ -12,12 +12,12 @@ const RECENT_POSTS = raw('5000')
  * - `recent` picks them out of everyone's newest posts, and stands if that fills the page;
  * - `merged` finds each followee's newest post, keeps a page of the best authors, and merges theirs.
  */
-export function followedPostIds(viewer: ViewerId, page: Keyset): Sql {
-  const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${viewer}`
-  const followsMany = sql`(SELECT following_count > ${MANY_FOLLOWS} FROM members WHERE id = ${viewer})`
+export function followedPostIds(page: Keyset): Sql {
+  const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${sharedViewer}`
+  const followsMany = sql`(SELECT following_count > ${MANY_FOLLOWS} FROM members WHERE id = ${sharedViewer})`
   const newest = (condition: Sql, count: Sql) => sql`(
     SELECT p.id, p.created_at, p.author_id FROM posts p
-    WHERE ${condition} AND ${page.after} AND ${visibleTo(viewer, 'p')}
+    WHERE ${condition} AND ${page.after} AND ${visibleTo(sharedViewer, 'p')}
     ORDER BY ${page.orderBy} LIMIT ${count})`
 
   // A full page of authors already gives a page of posts, so no older post can be on it.

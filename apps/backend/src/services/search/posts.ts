@@ -3,20 +3,20 @@ import sql, { type Sql } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import type { Keyset } from '../../db/paging'
 import { listPosts } from '../posts/feeds'
-import { visibleTo, type ViewerId } from '../visibility'
+import { sharedViewer, visibleTo } from '../visibility'
 
 /**
  * An array of the ids of one page of matching posts. The index gives matches in no order, and a
  * common word has too many to sort. So this looks at the last hour or two, then at ever longer
  * spans, and stops at the first that fills a page. Only a rare word is looked up in all of time.
  */
-function matchingPostIds(viewer: ViewerId, words: string, page: Keyset): Sql {
+function matchingPostIds(words: string, page: Keyset): Sql {
   const newestMatches = (when: Sql) => sql`ARRAY(
     WITH p AS MATERIALIZED (
       SELECT id, created_at, author_id, hidden, deleted_at FROM posts
       WHERE search_words(text) @@ (TABLE sought) AND ${when}
     )
-    SELECT p.id FROM p WHERE ${page.after} AND ${visibleTo(viewer, 'p')}
+    SELECT p.id FROM p WHERE ${page.after} AND ${visibleTo(sharedViewer, 'p')}
     ORDER BY ${page.orderBy} LIMIT ${page.size})`
 
   return sql`(
@@ -36,10 +36,5 @@ export function searchPosts(
   viewerId: string,
   input: Input<'searchPosts'>
 ): Promise<Page<Post>> {
-  return listPosts(
-    db,
-    viewerId,
-    input,
-    (viewer, page) => sql`p.id = ANY (${matchingPostIds(viewer, input.q, page)})`
-  )
+  return listPosts(db, viewerId, input, page => sql`p.id = ANY (${matchingPostIds(input.q, page)})`)
 }
