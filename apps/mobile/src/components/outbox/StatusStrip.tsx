@@ -6,10 +6,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 import { useDevice } from '../../device/device'
+import { useIsSuspended } from '../../hooks/use-is-suspended'
 import { useOutbox } from '../../hooks/use-outbox'
 import { probeServer } from '../../lib/connection'
 import { useConnection } from '../../store/connection'
-import { useMember } from '../../store/session'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 
@@ -43,7 +43,7 @@ export function StatusStrip() {
   const { serverUrl } = useDevice()
   const navigation = useNavigation()
   const screen = useRoute().name
-  const isSuspended = useMember()?.status === 'suspended'
+  const isSuspended = useIsSuspended()
   const isOnline = useConnection(state => state.isOnline)
   const refused = useOutbox(items => items.filter(item => item.refusal).length)
 

@@ -19,18 +19,7 @@ export function DeleteAccountScreen() {
   const [deletesReviews, setDeletesReviews] = useState(false)
 
   return (
-    <Screen
-      title={t('deleteAccount.title')}
-      scrolls
-      footer={
-        <Button
-          variant="danger"
-          label={t('deleteAccount.action')}
-          isBusy={deletion.isBusy}
-          onPress={() => deletion.run({ reviews: deletesReviews ? 'delete' : 'keep' })}
-        />
-      }
-    >
+    <Screen title={t('deleteAccount.title')} scrolls>
       <Card className="gap-3 p-4">
         <Text variant="bodyStrong">{deletionWording.intro[language]}</Text>
         {deletionWording.removed[language].map(removed => (
@@ -50,6 +39,13 @@ export function DeleteAccountScreen() {
           onChange={setDeletesReviews}
         />
       </Card>
+      {/* Not in the footer, where it could be pressed before the choice above was seen. */}
+      <Button
+        variant="danger"
+        label={t('deleteAccount.action')}
+        isBusy={deletion.isBusy}
+        onPress={() => deletion.run({ reviews: deletesReviews ? 'delete' : 'keep' })}
+      />
     </Screen>
   )
 }
