@@ -1,3 +1,4 @@
+import { bearer, connect } from '@whiskerhood/dev-server/actors'
 import { addPost } from '../../apps/backend/test/support/calls'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/network'
@@ -102,6 +103,31 @@ test('a refused token opens Sign-in, and unsent work goes out after it', async (
   await expect(text(page, 'Your sign-in has ended.')).toBeVisible()
   await enterMailedCode(page, server, maya.email)
   await expect(button(article(page, 'Still here'), 'Reply to Maya')).toBeVisible()
+})
+
+test('a refused token keeps an open form for its member, and closes it for another', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ben] = await Promise.all([server.member('Ana'), server.member('Ben')])
+  const page = await openApp({ as: ana, at: '/cats' })
+  const endSignIn = async () => {
+    const token = await page.evaluate(() => localStorage.getItem('keychain/token'))
+    await connect(server.url, bearer(token)).signOut()
+  }
+  await button(page, 'Add cat').click()
+  await field(page, 'Name').fill('Pepper')
+
+  await endSignIn()
+  await enterMailedCode(page, server, ana.email)
+  await expect(field(page, 'Name')).toHaveValue('Pepper')
+  await button(page, 'Cancel').click()
+  await answerDialog(page, 'Keep editing')
+
+  await endSignIn()
+  await enterMailedCode(page, server, ben.email)
+  await button(page, 'Add cat').click()
+  await expect(field(page, 'Name')).toBeEmpty()
 })
 
 test('a token left in the keychain by an earlier install signs nobody in', async ({

@@ -1,13 +1,16 @@
 import { expect, it, jest } from '@jest/globals'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
-import { launchCameraAsync } from 'expo-image-picker'
+import { File, Paths } from 'expo-file-system'
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker'
 import * as Notifications from 'expo-notifications'
 import { BackHandler, Image, Linking, Platform } from 'react-native'
 import { loadTensorflowModel } from 'react-native-fast-tflite'
 import { GoogleMap } from '../../native/GoogleMap'
 import { phone } from '../../native/phone'
-import { expectText, press, startApp } from './support/app'
+import * as conversion from '../../src/lib/photos/conversion'
+import { usePicking } from '../../src/lib/photos/picker'
+import { expectText, openTab, press, startApp } from './support/app'
 import { cat, conversation, listing, message, pageOf, post, tom, weight } from './support/samples'
 
 jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => undefined)
@@ -33,14 +36,14 @@ const nativeViews = (type: string) =>
 it('shows each of the five tabs, in a build without a map', async () => {
   await startApp({ replies })
   await expectText('Meet Pepper')
-  await press('tab', 'Adopt & Missing')
+  await openTab('Adopt & Missing')
   await press('button', 'Use my location')
   await expectText('Biscuit')
-  await press('tab', 'Clinics')
+  await openTab('Clinics')
   await expectText('Request a Clinic')
-  await press('tab', 'My Cats')
+  await openTab('My Cats')
   await expectText('Pepper')
-  await press('tab', 'Profile')
+  await openTab('Profile')
   await expectText('Edit profile')
 })
 
@@ -122,7 +125,7 @@ it('offers Retry when the storage cannot be read, and stays signed in', async ()
   await expectText(/could not be read/)
   AsyncStorage.getAllKeys = getAllKeys
   await press('button', 'Retry')
-  await press('tab', 'My Cats')
+  await openTab('My Cats')
   await expectText('Pepper')
 })
 
@@ -152,12 +155,40 @@ it('explains a denied camera, links to the settings and still offers the gallery
   expect(await screen.findByRole('button', { name: 'Gallery' })).toBeEnabled()
 })
 
+it('offers the photo that was being taken when Android ended the app', async () => {
+  const taken = new File(Paths.cache, 'ImagePicker', 'taken.jpg')
+  taken.create({ intermediates: true })
+  const photo = { uri: taken.uri, width: 4, height: 3 }
+  jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets: [photo] })
+  jest
+    .spyOn(conversion, 'convertPhoto')
+    .mockImplementationOnce(async ({ uri }) => ({ ...photo, uri, format: 'jpeg' as never }))
+  // Where the JavaScript outlives the screens, it still waits for the camera.
+  usePicking.setState('camera', true)
+
+  await startApp({ link: 'whiskerhood://compose' })
+  await press('button', 'Camera')
+  await press('button', 'Use photo')
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen()
+})
+
+it("leaves no token, reminder or picker's copy of a photo after a sign-out", async () => {
+  const copy = new File(Paths.cache, 'ImagePicker', 'copy.jpg')
+  copy.create({ intermediates: true })
+  await startApp({ link: 'whiskerhood://settings' })
+  await press('button', 'Sign out')
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1) as never)
+  await waitFor(async () => expect(await phone.secrets.get('token')).toBeNull())
+  expect(copy.exists).toBe(false)
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
+})
+
 it('counts in Spanish without the Intl parts that Hermes lacks', async () => {
   await startApp({ replies })
-  await press('tab', 'Profile')
+  await openTab('Profile')
   await press('button', 'Settings')
   await press('radio', 'Español')
   await press('button', 'Atrás')
-  await press('tab', 'Inicio')
+  await openTab('Inicio')
   expect(await screen.findByRole('button', { name: '2 comentarios' })).toBeOnTheScreen()
 })

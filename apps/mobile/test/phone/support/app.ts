@@ -54,10 +54,13 @@ export async function startApp({ replies, link }: Options = {}) {
 }
 
 /** Does not wait for the handler, which may itself be waiting for a dialog's answer. */
-export async function press(role: string, name: string | RegExp) {
+export async function press(role: string | RegExp, name: string | RegExp) {
   const control = await screen.findByRole(role, { name })
   await act(async () => void fireEvent.press(control))
 }
+
+/** iOS has no role for a tab, and calls it a button. */
+export const openTab = (name: string) => press(/^(tab|button)$/, name)
 
 export const expectText = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen()

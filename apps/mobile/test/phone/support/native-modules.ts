@@ -55,6 +55,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
   getAllScheduledNotificationsAsync: async () => [],
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync() {},
   clearLastNotificationResponse() {},
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: async () => ({ granted: true }),
@@ -77,6 +79,7 @@ jest.mock('expo-camera', () => {
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
 }))
 jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
