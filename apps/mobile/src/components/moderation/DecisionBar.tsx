@@ -28,7 +28,7 @@ function DecisionButton({ id, decision, label }: Choice) {
   return (
     <>
       <Button
-        className="flex-1"
+        className="grow"
         variant={decision === 'hide' ? 'danger' : 'outline'}
         label={label}
         onPress={() => setIsAsking(true)}
@@ -54,7 +54,7 @@ export function DecisionBar({ reportCase }: { reportCase: ReportCase }) {
   const clearing = hiddenAt && current ? 'restore' : 'dismiss'
   const hiding = hiddenAt ? 'moderation.keepHidden' : 'moderation.decisions.hide.action'
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <DecisionButton
         id={id}
         decision={clearing}

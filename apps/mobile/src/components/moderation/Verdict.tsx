@@ -26,18 +26,14 @@ export function Verdict({ subjectId, topic, onDecide }: Props) {
   }
 
   return (
-    <View className="flex-row gap-2.5 pt-1">
+    <View className="flex-row flex-wrap gap-2.5 pt-1">
       <Button
         variant="outline"
-        className="flex-auto"
+        className="grow"
         label={t(`${topic}.no.label`)}
         onPress={() => setAnswer('no')}
       />
-      <Button
-        className="flex-auto"
-        label={t(`${topic}.yes.label`)}
-        onPress={() => setAnswer('yes')}
-      />
+      <Button className="grow" label={t(`${topic}.yes.label`)} onPress={() => setAnswer('yes')} />
       {answer && (
         <ReasonSheet
           subjectId={`${subjectId}/${answer}`}
