@@ -184,6 +184,25 @@ test('a conversation names its cat, and opens at its first new message', async (
   await expect(article(page, 'Thank you')).toBeInViewport()
 })
 
+test('an old enquiry stays under its listing when the chat catches up', async ({
+  server,
+  openApp,
+}) => {
+  const [maya, tom] = await neighbours(server)
+  await addMessage(maya, tom, { text: 'She is still here', listingId: (await addListing(maya)).id })
+  await Promise.all(Array.from({ length: 20 }, async () => addMessage(await server.member(), maya)))
+  const page = await openApp({ as: maya, at: '/profile' })
+  await expect(button(page, 'Messages, 20 unread')).toBeVisible()
+  await expect.poll(() => server.parts.sockets.isHere(maya.id)).toBe(true)
+  await button(page, 'My Listings').click()
+  await expect(button(page, /Tom.*She is still here/)).toBeVisible()
+
+  const fetchedAgain = page.waitForResponse(/listingId=/)
+  server.parts.sockets.io.disconnectSockets()
+  await fetchedAgain
+  await expect(button(page, /Tom.*She is still here/)).toBeVisible()
+})
+
 test('a message is copied, linked and deleted, and a conversation muted and cleared', async ({
   server,
   openApp,

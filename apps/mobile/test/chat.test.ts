@@ -3,7 +3,13 @@ import { expect, it, vi } from 'vitest'
 import { createChatStore } from '../src/lib/chat/chat-store'
 import { keepThreadsSaved } from '../src/lib/chat/saved-threads'
 import { toRows, unansweredOpening } from '../src/lib/chat/shown-messages'
-import { withConversation, withFetched, type Thread } from '../src/lib/chat/thread'
+import {
+  unreadCountOf,
+  withConversation,
+  withFetched,
+  withReadMark,
+  type Thread,
+} from '../src/lib/chat/thread'
 import { openStorage } from '../src/lib/storage'
 import { createMemoryStore } from './support/memory-store'
 
@@ -54,6 +60,12 @@ it.each([
 ])('finds the unanswered opening of %j', (senders, id) => {
   const thread = threadOf(...senders.map((sender, index) => message(index + 1, sender)))
   expect(unansweredOpening(toRows(thread, []))?.id).toBe(id)
+})
+
+it('does not count again what was read under a mark that the server lacks', () => {
+  const read = withReadMark(threadOf(message(1), message(2)), 'maya', 2)
+  const onServer = { ...conversationEndingIn(message(3)), unreadCount: 3 }
+  expect(unreadCountOf(withConversation(read, onServer))).toBe(1)
 })
 
 it('offers a message for reporting only once', () => {

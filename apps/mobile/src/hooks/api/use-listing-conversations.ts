@@ -37,5 +37,12 @@ export function useListingConversations(listingId: string): PagedQuery<ListedCon
   const items = useHeldConversations()
     .filter(({ member }) => members.items.some(({ id }) => id === member.id))
     .map(conversation => ({ ...conversation, topic: null }))
+
+  // Whenever the chat catches up, it lets go of the read conversations beyond its first page.
+  const lacksSome = items.length < members.items.length
+  useEffect(() => {
+    if (lacksSome) void invalidate(keys.listings.talkers(listingId))
+  }, [lacksSome, listingId])
+
   return { ...members, items }
 }

@@ -77,5 +77,6 @@ export function unreadCountOf(thread: Thread | undefined): number {
   const since = messages
     .filter(({ seq }) => seq > Math.max(countedSeq, readSeq))
     .filter(message => isIncoming(thread, message) && !message.deletedAt && !message.hidden)
-  return since.length + (readSeq < countedSeq ? conversation.unreadCount : 0)
+  // The phone's mark can be ahead of the server's: it is still unsent, or its member is suspended.
+  return since.length + Math.min(conversation.unreadCount, Math.max(0, countedSeq - readSeq))
 }

@@ -1,13 +1,7 @@
 import { ApiError, type Client, type Comment, type Post } from '@whiskerhood/shared'
-import {
-  addToLists,
-  changeCached,
-  changeLists,
-  itemsOf,
-  removeFromLists,
-  type Pages,
-} from './cache'
+import { addToLists, changeCached, changeLists, removeFromLists } from './cache'
 import { keys } from './keys'
+import { listedUnder } from './listed'
 import { queryClient } from './query-client'
 
 /** Changes posts wherever they are cached, so that every screen agrees without a fetch. */
@@ -40,10 +34,7 @@ export function forgetPost(id: string): void {
 }
 
 export const findListedPost = (id: string) =>
-  queryClient
-    .getQueriesData<Pages<Post>>({ queryKey: keys.posts.lists })
-    .flatMap(([, list]) => itemsOf(list))
-    .find(post => post.id === id)
+  listedUnder<Post>(keys.posts.lists).find(post => post.id === id)
 
 /** Only the server can say whether a repeated write was already counted. */
 function recountComments(api: Client, id: string): void {

@@ -37,7 +37,7 @@ export function ConversationScreen({ route }: StaticScreenProps<{ memberId: stri
   const conversation = thread?.conversation
   const isBlocked = Boolean(conversation?.blockedBy)
   const isStranger = !conversation?.following
-  const opening = isStranger && !isBlocked && unansweredOpening(rows)
+  const opening = isStranger && !isBlocked && !isSuspended && unansweredOpening(rows)
 
   /** Waits a frame, for the new row to be in the list. */
   const showLatest = () =>
