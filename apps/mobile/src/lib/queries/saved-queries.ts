@@ -5,13 +5,15 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client'
 import { countBytes, hasErrorCode } from '@whiskerhood/shared'
-import { version } from '../../../package.json'
 import type { Shelf } from '../storage'
 import { queryClient } from './query-client'
 
 /** Leaves the stored value, which is quoted once more, under 1 MB. */
 const MAX_BYTES = 700_000
 const SAVED_PAGES = 2
+
+/** The oldest release whose replies the screens can read. Raising it drops the saved ones. */
+const REPLY_FORMAT = '1.0.0'
 
 type SavedQuery = PersistedClient['clientState']['queries'][number]
 
@@ -68,13 +70,12 @@ export async function openSavedQueries(shelf: Shelf<string>, signal: AbortSignal
     start() {
       queryClient.removeQueries({ predicate: query => query.getObserversCount() === 0 })
       for (const query of queryClient.getQueryCache().getAll()) query.reset()
-      // Replies change shape between releases, and the server can always give them again.
-      if (saved?.buster === version) hydrate(queryClient, saved.clientState)
+      if (saved?.buster === REPLY_FORMAT) hydrate(queryClient, saved.clientState)
 
       const stop = persistQueryClientSubscribe({
         queryClient,
         persister,
-        buster: version,
+        buster: REPLY_FORMAT,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ state, meta }) =>
             state.data !== undefined &&
