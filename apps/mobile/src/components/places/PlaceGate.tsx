@@ -28,7 +28,8 @@ export function PlaceGate({ why, header, children }: Props) {
       {header && <View className="px-4 pt-2">{header}</View>}
       <EmptyState scene={header ? null : 'box'} title={t('places.title')} body={why}>
         <PlaceButtons {...choice} />
-        <Text variant="caption" color="muted" className="text-center">
+        {/* Narrow, to stay clear of a floating button. */}
+        <Text variant="caption" color="muted" className="px-12 text-center">
           {t('places.privacy')}
         </Text>
       </EmptyState>
