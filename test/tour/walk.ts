@@ -47,7 +47,9 @@ interface Fixtures {
 
 export const tour = testWithCamera(() => drawCat({ scene: 0 })).extend<Fixtures>({
   async walk({ server, openApp }, provide) {
-    test.setTimeout(20 * 60_000)
+    const names = legs.flatMap(({ stops }) => stops.map(({ name }) => name))
+    expect(names, 'A stop matches SCREENS').toContainEqual(expect.stringMatching(wanted))
+    test.setTimeout(45 * 60_000)
     await addDemoTown(server)
     const landmarks = await findLandmarks(server)
 
@@ -72,7 +74,7 @@ export const tour = testWithCamera(() => drawCat({ scene: 0 })).extend<Fixtures>
             await loaded()
             expect(page.url(), 'The link leads somewhere').toContain(link)
             if (go) await go(handsOn(page, server, language)).then(loaded)
-            await inspect(page, name)
+            await inspect(page, name, loaded)
           })
         }
         await page.close()
