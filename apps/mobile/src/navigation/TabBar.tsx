@@ -3,12 +3,15 @@ import { clsx } from 'clsx'
 import type { ParseKeys } from 'i18next'
 import type { LucideIcon } from 'lucide-react-native'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import { Icon } from '../components/ui/Icon'
 import { Text } from '../components/ui/Text'
 import { lightTap } from '../lib/haptics'
 
 export type TabLooks = Record<string, { icon: LucideIcon; label: ParseKeys }>
+
+// VoiceOver has no word for a tab, and would read one as plain text.
+const tabRole = Platform.OS === 'ios' ? 'button' : 'tab'
 
 export function TabBar({
   state,
@@ -39,7 +42,7 @@ export function TabBar({
           // Each tab starts from its label's width, so that a long label is never cut off.
           <Pressable
             key={key}
-            role="tab"
+            role={tabRole}
             aria-selected={isActive}
             onPress={open}
             className="min-h-[60px] flex-auto items-center justify-center gap-0.5 active:opacity-60"
