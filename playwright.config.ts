@@ -4,6 +4,7 @@ import { chromiumOptions } from './test/browser/support/chromium'
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
