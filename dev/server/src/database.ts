@@ -44,8 +44,12 @@ export const createDatabase = (name: string, template = 'template0') =>
     `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(template)} ENCODING 'UTF8'`
   )
 
-export const dropDatabase = (name: string) =>
-  administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`)
+export async function dropDatabase(name: string): Promise<void> {
+  // WITH (FORCE) would fail for an ordinary user whenever autovacuum is at work there.
+  await administer(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = ${pg.escapeLiteral(name)} AND usename = user`)
+  await administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`)
+}
 
 const NO_SUCH_DATABASE = '3D000'
 
