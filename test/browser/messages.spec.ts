@@ -56,7 +56,9 @@ test('two phones chat live, and agree after one was offline and restarted', asyn
   await pickFromGallery(toms, await catPhotos(1))
   await expect(button(toms, 'Remove photo 1')).toBeVisible()
   const photo = mayas.waitForResponse(reply => reply.url().endsWith('/thumb.jpg') && reply.ok())
+  const spoken = mayas.waitForEvent('console', line => line.text().endsWith('says: Is this him?'))
   await button(toms, 'Send').click()
+  await spoken
   await expect(button(article(mayas, 'Is this him?'), 'Photo')).toBeVisible()
   await photo
   await expect(text(mayas, 'typing…')).toBeHidden()
@@ -215,6 +217,10 @@ test('a message is copied, linked and deleted, and a conversation muted and clea
   const toms = await openApp({ as: tom, at: chatWith(maya) })
 
   await expect(mayas.getByRole('link', { name: 'example.com/cats' })).toBeVisible()
+  await button(mayas, /^See example/).press('Enter')
+  await expect(button(mayas, 'Open https://example.com/cats')).toBeVisible()
+  await button(mayas, 'Copy text').click()
+  await expect(button(mayas, 'Copy text')).toBeHidden()
   await button(mayas, /^Wrong chat/).click()
   await button(mayas, 'Copy text').click()
   await expect.poll(() => mayas.evaluate(() => navigator.clipboard.readText())).toBe('Wrong chat')

@@ -28,8 +28,7 @@ export const createBrowserDevice = async (): Promise<Device> => ({
   photoFiles: await openPhotoFiles(),
   push: globalThis.whiskerhoodPush ?? createInAppPush(),
   share: text => Promise.resolve(alert(`A phone opens its share sheet with:\n\n${text}`)),
-  // A browser's screen reader speaks alerts and statuses by itself.
-  announce: () => undefined,
+  announce: text => console.info(`A phone's screen reader says: ${text}`),
   setSystemTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme
   },

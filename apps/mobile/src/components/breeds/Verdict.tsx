@@ -1,7 +1,8 @@
 import { breedNames, hasErrorCode, type BreedVerdict } from '@whiskerhood/shared'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
+import { useDevice } from '../../device/device'
 import { useLanguage } from '../../hooks/use-language'
 import { describeError } from '../../i18n'
 import { Card } from '../ui/Card'
@@ -10,7 +11,8 @@ import { Text } from '../ui/Text'
 import { LikenessRow } from './LikenessRow'
 
 function Headline({ title, body }: { title: string; body: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
+  const { announce } = useDevice()
+  useEffect(() => announce(title), [announce, title])
   return (
     <View className="items-center gap-1">
       <Text role="heading" aria-level={2} variant="title" className="text-center">

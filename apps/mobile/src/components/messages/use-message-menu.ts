@@ -1,8 +1,11 @@
+import ExternalLink from 'lucide-react-native/icons/external-link'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 import { useDeleteMessage, useReportMessage } from '../../hooks/api/use-messages'
 import { isReportable, type ShownMessage } from '../../lib/chat/shown-messages'
 import { copyItem } from '../../lib/clipboard'
+import { splitLinks } from '../../lib/links'
+import { openLink } from '../../lib/open-link'
 import { showMenu } from '../../store/overlays'
 import { showQueuedMenu } from '../outbox/queued-actions'
 
@@ -16,6 +19,8 @@ export function useMessageMenu(memberId: string, message: ShownMessage) {
   return () => {
     if (queued) return showQueuedMenu(queued)
     const canDelete = status !== 'received' && !deletedAt
+    // VoiceOver cannot reach a link inside the bubble's button.
+    const urls = new Set(splitLinks(text).flatMap(({ url }) => url ?? []))
     const items = [
       text !== '' && copyItem(text),
       isReportable(message) && report.menuItem,
@@ -25,6 +30,11 @@ export function useMessageMenu(memberId: string, message: ShownMessage) {
         isDestructive: true,
         onPress: () => deletion.run(id),
       },
+      ...[...urls].map(url => ({
+        label: t('messages.openLink', { url }),
+        icon: ExternalLink,
+        onPress: () => openLink(url),
+      })),
     ]
     if (items.some(Boolean)) showMenu(items)
   }

@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDevice } from '../../device/device'
 import { api } from '../../lib/api'
 import { toRows } from '../../lib/chat/shown-messages'
+import { summaryOf } from '../../lib/chat/summary'
 import { hasOlder, isIncoming, lastUnbrokenSeq, type Thread } from '../../lib/chat/thread'
 import { currentAccount, useAccount } from '../../store/session'
 import { useChat } from '../use-chat'
@@ -21,9 +23,10 @@ function seqToMark(thread: Thread | undefined): number | undefined {
   return unmarked.some(each => hasUnread || isIncoming(thread, each)) ? seq : undefined
 }
 
-/** While a person can see the conversation, it is fetched afresh and marked as read. */
+/** While a person can see the conversation, it is fetched afresh, marked as read and spoken. */
 function useVisit(memberId: string, thread: Thread | undefined) {
-  const { chat } = useAccount()
+  const { chat, socket } = useAccount()
+  const { announce } = useDevice()
   const isWatched = useIsWatched()
   const {
     mutate: reload,
@@ -38,6 +41,13 @@ function useVisit(memberId: string, thread: Thread | undefined) {
     reload()
     return () => chat.store.endVisit(memberId)
   }, [chat, isWatched, memberId, reload])
+
+  useEffect(() => {
+    if (!isWatched) return
+    return socket.on('message:new', message => {
+      if (message.senderId === memberId) announce(summaryOf(message))
+    })
+  }, [announce, isWatched, memberId, socket])
 
   const conversationId = thread?.conversation.id
   const seq = isWatched ? seqToMark(thread) : undefined

@@ -40,6 +40,7 @@ export const messages = {
   jumpToLatest: 'Jump to latest',
   emptyTitle: 'Say hello',
   emptyBody: 'Your conversation with {{name}} starts here.',
+  openLink: 'Open {{url}}',
   delete: 'Delete for both',
   deleteTitle: 'Delete this message?',
   deleteBody: 'It will be removed for both of you, though it may already have been read.',

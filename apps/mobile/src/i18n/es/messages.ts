@@ -41,6 +41,7 @@ export const messages = {
   jumpToLatest: 'Ir al último mensaje',
   emptyTitle: 'Di hola',
   emptyBody: 'Tu conversación con {{name}} empieza aquí.',
+  openLink: 'Abrir {{url}}',
   delete: 'Eliminar para ambos',
   deleteTitle: '¿Eliminar este mensaje?',
   deleteBody: 'Desaparecerá para ambos, aunque puede que ya se haya leído.',
