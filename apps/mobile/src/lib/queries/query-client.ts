@@ -12,6 +12,9 @@ declare module '@tanstack/react-query' {
 // A queued write leaves the outbox as its result enters the cache. Both must draw in one frame.
 notifyManager.setScheduler(queueMicrotask)
 
+/** By default, a reply is not fetched again for this long. */
+export const FRESH_MS = 10_000
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Always try: the system can say "offline" while the server answers.
@@ -19,7 +22,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: false,
-      staleTime: 10_000,
+      staleTime: FRESH_MS,
       gcTime: 24 * 60 * 60 * 1000,
     },
     mutations: { networkMode: 'always', gcTime: 0 },

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client'
 import { countBytes, hasErrorCode } from '@whiskerhood/shared'
 import type { Shelf } from '../storage'
-import { queryClient } from './query-client'
+import { FRESH_MS, queryClient } from './query-client'
 
 /** Leaves the stored value, which is quoted once more, under 1 MB. */
 const MAX_BYTES = 700_000
@@ -27,10 +27,19 @@ function shorten({ state, ...query }: SavedQuery): SavedQuery {
         pageParams: state.data.pageParams.slice(0, SAVED_PAGES),
       }
     : state.data
+  // The app may end before a later reply is saved, so a saved one never counts as fresh.
+  const dataUpdatedAt = state.dataUpdatedAt - FRESH_MS
   // Data whose last refresh failed is still worth showing.
   return {
     ...query,
-    state: { ...state, data, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...state,
+      data,
+      dataUpdatedAt,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   }
 }
 
