@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import type { Actor } from '@whiskerhood/dev-server/actors'
 import type { Sandbox } from '@whiskerhood/dev-server/sandbox'
 import { addListing } from '../../apps/backend/test/support/listings'
@@ -144,14 +144,14 @@ test('older history loads without a jump, and a button leads back to the latest'
 
   const held = []
   await page.route('**/messages?before=70*', route => held.push(route))
-  const scrollUpTo = (words: string) =>
+  // In strokes, as a finger does. One leap from the end can be undone by a list that still follows it.
+  const scrollUpTo = (goal: Locator) =>
     expect(async () => {
       await page.mouse.move(200, 300)
-      await page.mouse.wheel(0, -2500)
-      await expect(article(page, words)).toBeInViewport({ ratio: 1, timeout: 300 })
-    }).toPass({ intervals: [50], timeout: 30_000 })
-  await scrollUpTo('Note 70.')
-  await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 1 })
+      await page.mouse.wheel(0, -500)
+      await expect(goal).toBeInViewport({ ratio: 1, timeout: 300 })
+    }).toPass({ intervals: [50] })
+  await scrollUpTo(page.getByRole('progressbar'))
   const { y } = await article(page, 'Note 70.').boundingBox()
 
   await expect.poll(() => held.length).toBe(1)
@@ -162,7 +162,7 @@ test('older history loads without a jump, and a button leads back to the latest'
     .poll(async () => (await article(page, 'Note 70.').boundingBox()).y)
     .toBeCloseTo(y, -1)
 
-  await scrollUpTo('Note 1.')
+  await scrollUpTo(article(page, 'Note 1.'))
   expect(await page.getByRole('article').count()).toBeLessThanOrEqual(40)
   await button(page, 'Jump to latest').click()
   await expect(article(page, 'Read them all')).toBeInViewport()
