@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { bearer, connect, signIn } from '@whiskerhood/dev-server/actors'
-import { findPort } from '@whiskerhood/dev-server/loopback'
+import { reservePort } from '@whiskerhood/dev-server/loopback'
 import { describe, expect, it } from 'vitest'
 import { outcomeOf } from './support/calls'
 import { startTestServer } from './support/server'
 
 const server = await startTestServer()
-const withoutMail = await startTestServer({ SMTP_URL: `smtp://127.0.0.1:${await findPort()}` })
+const withoutMail = await startTestServer({ SMTP_URL: `smtp://127.0.0.1:${await reservePort()}` })
 const profile = { displayName: 'Maya' }
 
 async function askForCode(email = `${randomUUID()}@example.com`) {

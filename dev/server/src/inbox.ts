@@ -15,7 +15,7 @@ interface ReceivedMail {
 export type Inbox = Awaited<ReturnType<typeof openInbox>>
 
 /** A real SMTP server that keeps what it is sent in memory, newest first. */
-export async function openInbox(port = 0) {
+export async function openInbox() {
   const mails: ReceivedMail[] = []
 
   const smtp = new SMTPServer({
@@ -43,7 +43,7 @@ export async function openInbox(port = 0) {
   const mailTo = (address: string) => mails.filter(mail => mail.to === address)
 
   return {
-    url: `smtp://127.0.0.1:${await listenOnLoopback(smtp.server, port)}`,
+    url: `smtp://127.0.0.1:${await listenOnLoopback(smtp.server)}`,
     mails,
     mailTo,
     newestCode(address: string): string {

@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import type { Inbox } from './inbox'
-import { findPort, LOOPBACK } from './loopback'
+import { reservePort, LOOPBACK } from './loopback'
 import { localEnvironment } from './stack'
 
 const START_TIMEOUT_MS = 60_000
@@ -22,7 +22,7 @@ export async function spawnServer(
   inbox: Pick<Inbox, 'url'>,
   environment: Record<string, string>
 ) {
-  const port = Number(environment.PORT ?? (await findPort()))
+  const port = Number(environment.PORT ?? (await reservePort()))
   const child = spawn(process.execPath, entry, {
     cwd: fileURLToPath(new URL('../../..', import.meta.url)),
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -5,7 +5,7 @@ import { readSettings } from '@whiskerhood/backend/settings'
 import cors from 'cors'
 import express from 'express'
 import { openInbox, type Inbox } from './inbox'
-import { findPort, LOOPBACK } from './loopback'
+import { reservePort, LOOPBACK } from './loopback'
 
 type Environment = Record<string, string | undefined>
 
@@ -39,7 +39,7 @@ export const localEnvironment = (port: number, inbox: Pick<Inbox, 'url'>) => ({
 export async function startStack(options: StackOptions): Promise<Stack> {
   const { environment, previewOrigin, logTo } = options
   const inbox = await openInbox()
-  const port = Number(environment.PORT ?? (await findPort()))
+  const port = Number(environment.PORT ?? (await reservePort()))
   const settings = readSettings({ ...localEnvironment(port, inbox), ...environment })
   const app = express()
   if (previewOrigin) {
