@@ -66,6 +66,14 @@ test('a stored database migrates to the same schema as a new one', async ({ serv
   expect(await server.query(schema)).toEqual(expected)
 })
 
+test('stored listings are given their cells', async ({ server }) => {
+  const cellsIn = (table: string) =>
+    server.query(`SELECT DISTINCT lat, lng FROM ${table} ORDER BY lat, lng`)
+  const cells = await cellsIn('listing_cells')
+  expect(cells).not.toEqual([])
+  expect(cells).toEqual(await cellsIn('listings'))
+})
+
 test('a stored phone opens whole, and its unsent work reaches the stored server', async ({
   server,
   openApp,

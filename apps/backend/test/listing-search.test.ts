@@ -1,6 +1,6 @@
 import { distanceKm, radiiKm, snapToGrid, type Sent } from '@whiskerhood/shared'
 import fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
+import { beforeAll, describe, expect, it } from 'vitest'
 import { anyPoint, pointAround } from '../../../packages/shared/test/support/points'
 import { addPhoto, idsOf, outcomeOf, readAllPages } from './support/calls'
 import { addListing, bristol, northOf } from './support/listings'
@@ -97,5 +97,44 @@ describe('a search', () => {
       { seed: 2027, numRuns: 20 }
     )
     expect(found).toBeGreaterThan(20)
+  })
+})
+
+describe('a search of a crowded town', () => {
+  const area = { lat: 40.4, lng: -3.7, radiusKm: 5 }
+
+  beforeAll(async () => {
+    const near = (degrees: number) =>
+      fc.noBias(fc.integer({ min: -200, max: 200 })).map(step => degrees + step / 10_000)
+    const points = fc.record({ lat: near(area.lat), lng: near(area.lng) }).map(snapToGrid)
+    // Toms fill a wide ring, which a search for queens has to cross.
+    const listings = fc.sample(points, { seed: 2027, numRuns: 1200 }).map(point => ({
+      ...point,
+      sex: Math.abs(distanceKm(area, point) - 1.4) < 0.4 ? 'm' : 'f',
+    }))
+    await server.query(
+      `INSERT INTO listings (id, author_id, kind, area_label, description, lat, lng, sex, hidden)
+        SELECT gen_random_uuid(), $1, 'adoption', '', '', lat, lng, sex, ordinality % 10 = 0
+        FROM json_populate_recordset(null::listings, $2) WITH ORDINALITY`,
+      maya.id,
+      JSON.stringify(listings)
+    )
+    await server.query(
+      'UPDATE listings SET lat = lat + 0.01, lng = lng + 0.001 WHERE (lat, lng) = ($1, $2)',
+      ...Object.values(snapToGrid(area))
+    )
+  })
+
+  it.each([undefined, 'f'])('gives each cat of sex %s once, nearest first', async sex => {
+    const expected = await server.query(
+      `SELECT id FROM listings WHERE description = '' AND NOT hidden AND sex = coalesce($3, sex)
+        ORDER BY spot <-> spot_at($1, $2), id`,
+      area.lat,
+      area.lng,
+      sex
+    )
+    const found = await readAllPages(cursor => guest.listListings({ ...area, sex, cursor }))
+    expect(expected.length).toBeGreaterThan(500)
+    expect(idsOf(found)).toEqual(idsOf({ items: expected }))
   })
 })

@@ -1,9 +1,16 @@
-import { idField, type Area, type Page, type PageInput, type Point } from '@whiskerhood/shared'
+import {
+  GRID_KM,
+  idField,
+  type Area,
+  type Page,
+  type PageInput,
+  type Point,
+} from '@whiskerhood/shared'
 import sql, { raw, type Sql } from 'sql-template-tag'
 import { z } from 'zod'
 import type { Queries } from './database'
 import { asJson, JsonPage, type JsonRow } from './json-page'
-import { paging } from './paging'
+import { paging, type Paging } from './paging'
 
 /** The sub-select makes PostgreSQL work it out once a statement, not once a row. */
 const spotAt = ({ lat, lng }: Point) => sql`(SELECT spot_at(${lat}, ${lng}))`
@@ -28,6 +35,8 @@ interface Search {
   where: Sql
   /** Sorts by another `<->` that the same index holds, in place of that from the area's centre. */
   distance?: Sql
+  /** A table with each `spot` of the rows once, where many share one. Not for another `distance`. */
+  cells?: string
 }
 
 interface Found extends JsonRow {
@@ -35,35 +44,56 @@ interface Found extends JsonRow {
   chord: number
 }
 
-const chordAndId = z.tuple([z.number(), idField])
+/** A walk cannot start at a distance. It passes every nearer row, or else every nearer cell. */
+const areCellsQuicker = (nearerRows: number, km: number) =>
+  nearerRows > 100 + 2 * Math.PI * (km / GRID_KM) ** 2
+
+/** The last row's chord and id, and how many rows the pages so far have held. */
+const placeReached = z.tuple([z.number(), idField, z.int().default(0)])
 
 /** A page of the rows in an area, nearest first. */
 export async function listNearest<Row>(
   db: Queries,
-  { table, alias, columns, where, distance }: Search,
+  { table, alias, columns, where, distance, cells }: Search,
   input: Area & PageInput
 ): Promise<Page<Row>> {
-  const page = paging<Found>(
+  const page: Paging<Found> = paging(
     {
       columns: ['chord', `${alias}.id`],
       direction: 'ASC',
-      keySchema: chordAndId,
-      keyOf: ({ chord, id }) => [chord, id],
+      keySchema: placeReached,
+      keyOf: ({ chord, id }) => [chord, id, nearerRows + input.limit],
     },
     input
   )
+  const [lastChord, , nearerRows] = (page.previous ?? [0, '', 0]) as z.infer<typeof placeReached>
   const row = raw(alias)
   const measure = distance ?? sql`${row}.spot <-> ${spotAt(input)}`
-  // The index sorts by distance alone, and rows in one grid cell tie. So the walk takes every row
+  const isWanted = sql`${page.after} AND ${where}`
+
+  // The index sorts by distance alone, and rows in one grid cell tie. So a walk takes every row
   // that ties with its last one, and only those few are then sorted by id.
-  const found = await db.all<Found>(sql`
-    SELECT id, chord, ${asJson(columns)} FROM (
-      SELECT * FROM (
-        SELECT ${row}.*, chord
-        FROM ${raw(table)} ${row}, LATERAL (SELECT ${measure} AS chord) _
-        WHERE ${withinArea(`${alias}.spot`, input)} AND ${page.after} AND ${where}
-        ORDER BY chord FETCH FIRST ${page.size} ROWS WITH TIES
-      ) ${row} ORDER BY ${page.orderBy} LIMIT ${page.size}
-    ) ${row} ORDER BY ${page.orderBy}`)
-  return new JsonPage(page.toPage(found))
+  const nearest = sql`ORDER BY chord FETCH FIRST ${page.size} ROWS WITH TIES`
+  const walk = (through: string, condition: Sql) => sql`
+    SELECT ${row}.*, chord FROM ${raw(through)} ${row}, LATERAL (SELECT ${measure} AS chord) _
+    WHERE ${withinArea(`${alias}.spot`, input)} AND ${condition} ${nearest}`
+  async function pageOf(rows: Sql) {
+    const found = await db.all<Found>(sql`
+      SELECT id, chord, ${asJson(columns)}
+      FROM (SELECT * FROM (${rows}) ${row} ORDER BY ${page.orderBy} LIMIT ${page.size}) ${row}
+      ORDER BY ${page.orderBy}`)
+    return new JsonPage<Row>(page.toPage(found))
+  }
+
+  if (cells && areCellsQuicker(nearerRows, lastChord)) {
+    // OFFSET 0 holds the planner to one look-up for each cell.
+    const inNextCells = await pageOf(sql`
+      SELECT ${row}.*, chord FROM (${walk(cells, sql`chord >= ${lastChord}`)}) cell, LATERAL (
+        SELECT * FROM ${raw(table)} ${row}
+        WHERE ${row}.spot <@ cube_enlarge(cell.spot, 0.001, 3) AND ${isWanted} OFFSET 0
+      ) ${row} ${nearest}`)
+    // If those cells do not fill the page, only the plain walk can tell what lies beyond them.
+    if (inNextCells.nextCursor) return inNextCells
+  }
+  return pageOf(walk(table, isWanted))
 }

@@ -18,6 +18,7 @@ export interface Order<Row> {
   direction: 'ASC' | 'DESC'
   /** Checks the values that come back in a cursor. */
   keySchema: z.ZodType<Key>
+  /** The row's value in each column. Any further values are only carried to the next page. */
   keyOf: (row: Row) => Key
 }
 
@@ -30,6 +31,8 @@ export interface Keyset {
 }
 
 export interface Paging<Row> extends Keyset {
+  /** The key of the row before this page. */
+  previous?: Key
   toPage(rows: Row[]): Page<Row>
 }
 
@@ -65,8 +68,10 @@ function readCursor(cursor: string, keySchema: z.ZodType<Key>): Key {
 export function paging<Row>(order: Order<NoInfer<Row>>, { cursor, limit }: PageInput): Paging<Row> {
   const { columns, direction, keySchema, keyOf } = order
   const comparison = raw(`(${columns.join(', ')}) ${direction === 'ASC' ? '>' : '<'}`)
+  const previous = cursor ? readCursor(cursor, keySchema) : undefined
   return {
-    after: cursor ? sql`${comparison} (${join(readCursor(cursor, keySchema))})` : sql`TRUE`,
+    previous,
+    after: previous ? sql`${comparison} (${join(previous.slice(0, columns.length))})` : sql`TRUE`,
     orderBy: raw(columns.map(column => `${column} ${direction}`).join(', ')),
     // A literal tells the planner that few rows are wanted; two sizes keep the statements few.
     size: raw(String((limit > DEFAULT_PAGE_SIZE ? MAX_PAGE_SIZE : DEFAULT_PAGE_SIZE) + 1)),

@@ -21,7 +21,7 @@ export const listListings = (db: Queries, viewer: ViewerId, input: Input<'listLi
     {
       ...searchFor(viewer, input),
       columns: summaryColumns(viewer),
-      distance: input.sort === 'newest' ? newest : undefined,
+      ...(input.sort === 'newest' ? { distance: newest } : { cells: 'listing_cells' }),
     },
     input
   )
