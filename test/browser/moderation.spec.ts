@@ -98,6 +98,9 @@ test('a suspended member sees why and whom to write to, until reinstated', async
   await expect(article(phone, 'Pay first')).not.toContainText('Reply')
   await expect(field(phone, 'Add a comment')).toBeHidden()
 
+  await button(phone, 'Like, 0 likes').click()
+  await expect(text(phone, 'Asking for deposits')).toBeVisible()
+  await button(phone, 'Back').click()
   await button(phone, /read-only/).click()
   await expect(text(phone, 'Asking for deposits')).toBeVisible()
   await expect(text(phone, server.parts.settings.contactEmail)).toBeVisible()

@@ -13,3 +13,15 @@ export function useAsMember() {
     }
   }
 }
+
+/** The same for a write. A suspended member is shown why, before they put any work into it. */
+export function useAsWriter() {
+  const navigation = useNavigation()
+  const asMember = useAsMember()
+  return (action: () => unknown) =>
+    asMember(() =>
+      useSession.getState().member?.status === 'suspended'
+        ? navigation.navigate('Suspension')
+        : action()
+    )
+}

@@ -9,7 +9,7 @@ import { copyItem } from '../lib/clipboard'
 import type { ShownCard } from '../lib/listings/card'
 import { showError, type MenuItem } from '../store/overlays'
 import { currentAccount } from '../store/session'
-import { useAsMember } from './use-as-member'
+import { useAsWriter } from './use-as-member'
 import { saveDraft } from './use-draft'
 import { useLanguage } from './use-language'
 
@@ -20,7 +20,7 @@ export function useListingSharing(listing: ShownCard): MenuItem[] {
   const { t } = useTranslation()
   const { serverUrl, share } = useDevice()
   const navigation = useNavigation()
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const text = listingHeadline(listing)[useLanguage()]
   const url = serverUrl + listingPath(listing.id)
 
@@ -36,7 +36,7 @@ export function useListingSharing(listing: ShownCard): MenuItem[] {
       icon: Share2,
       onPress: () => share(`${text}\n${url}`).catch(showError),
     },
-    { label: t('listings.shareToFeed'), icon: Newspaper, onPress: () => asMember(composePost) },
+    { label: t('listings.shareToFeed'), icon: Newspaper, onPress: () => asWriter(composePost) },
     { ...copyItem(url), label: t('listings.copyLink'), icon: Link },
   ]
 }

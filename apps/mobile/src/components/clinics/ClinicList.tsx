@@ -3,7 +3,7 @@ import type { Area, ClinicSort } from '@whiskerhood/shared'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { useClinics } from '../../hooks/api/use-clinics'
-import { useAsMember } from '../../hooks/use-as-member'
+import { useAsWriter } from '../../hooks/use-as-member'
 import { CardBones } from '../ui/CardBones'
 import { EmptyState } from '../ui/EmptyState'
 import { FloatingButton } from '../ui/FloatingButton'
@@ -13,11 +13,11 @@ import { ClinicCard } from './ClinicCard'
 export function ClinicList({ area, sort }: { area: Area; sort: ClinicSort }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const clinics = useClinics(area, sort)
   const request = {
     label: t('clinicRequests.new'),
-    onPress: () => asMember(() => navigation.navigate('RequestClinic')),
+    onPress: () => asWriter(() => navigation.navigate('RequestClinic')),
   }
 
   return (

@@ -7,7 +7,7 @@ import type { SendableListing } from '../../lib/listings/form'
 import type { AnyPhoto } from '../../lib/photos/local-photos'
 import { keys } from '../../lib/queries/keys'
 import { changeListing, findListed, forgetListing } from '../../lib/queries/listing-cache'
-import { useAsMember } from '../use-as-member'
+import { useAsWriter } from '../use-as-member'
 import { enqueue, useQueued, type QueuedWrite } from '../use-outbox'
 import { usePagedQuery, type PagedQuery } from './use-paged-query'
 import { useUnsentRows } from './use-unsent-rows'
@@ -85,12 +85,12 @@ export function useWithUnsentListings(
 
 /** Whether a listing is saved, as the member last wished it. */
 export function useSaved({ id, saved }: ShownListing) {
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const isSaved = useQueued('savedListing', wish => wish.id === id).at(-1)?.payload.isOn ?? saved
 
   function toggle() {
     lightTap()
-    asMember(() => enqueue('savedListing', { id, isOn: !isSaved }))
+    asWriter(() => enqueue('savedListing', { id, isOn: !isSaved }))
   }
   return { isSaved, toggle }
 }

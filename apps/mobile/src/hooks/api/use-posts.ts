@@ -9,7 +9,7 @@ import type { AnyPhoto } from '../../lib/photos/local-photos'
 import { replaceInLists } from '../../lib/queries/cache'
 import { keys } from '../../lib/queries/keys'
 import { changePost, findListedPost, forgetPost, withLike } from '../../lib/queries/post-cache'
-import { useAsMember } from '../use-as-member'
+import { useAsWriter } from '../use-as-member'
 import { enqueue, useQueued, type QueuedWrite } from '../use-outbox'
 import { useAction } from './use-action'
 import { usePagedQuery, type PagedQuery } from './use-paged-query'
@@ -61,13 +61,13 @@ export const useLikers = (id: string) =>
 
 /** A post's like as the member last wished it, whether or not the server has heard yet. */
 export function useLike(post: ShownPost) {
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const wish = useQueued('like', like => like.id === post.id).at(-1)
   const { liked, likeCount } = withLike(post, wish?.payload.isOn ?? post.liked)
 
   function toggle() {
     lightTap()
-    asMember(() => enqueue('like', { id: post.id, isOn: !liked }))
+    asWriter(() => enqueue('like', { id: post.id, isOn: !liked }))
   }
   return { liked, likeCount, toggle }
 }

@@ -4,15 +4,15 @@ import Flag from 'lucide-react-native/icons/flag'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import { useOverlays, type MenuItem, type ReportRequest } from '../../store/overlays'
-import { useAsMember } from '../use-as-member'
+import { useAsWriter } from '../use-as-member'
 import { useAction } from './use-action'
 
 /** Opens the report sheet for an item. A guest signs in first. */
 export function useReport(request: ReportRequest) {
   const { t } = useTranslation()
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const open = () =>
-    asMember(() => useOverlays.setState({ report: { ...request, id: randomUUID() } }))
+    asWriter(() => useOverlays.setState({ report: { ...request, id: randomUUID() } }))
   const menuItem: MenuItem = {
     label: t(`reports.actions.${request.targetType}`),
     icon: Flag,

@@ -16,7 +16,7 @@ import { Section } from '../../components/ui/Section'
 import { Text } from '../../components/ui/Text'
 import { useClinic, useOthersReviews, useUnsentReview } from '../../hooks/api/use-clinics'
 import { refreshingAlso } from '../../hooks/api/use-paged-query'
-import { useAsMember } from '../../hooks/use-as-member'
+import { useAsWriter } from '../../hooks/use-as-member'
 import { openLink } from '../../lib/open-link'
 import { findListedClinic } from '../../lib/queries/clinic-cache'
 import { useMember } from '../../store/session'
@@ -24,7 +24,7 @@ import { useMember } from '../../store/session'
 export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const isModerator = useMember()?.role === 'moderator'
   const { id } = route.params
   const query = useClinic(id)
@@ -35,7 +35,7 @@ export function ClinicScreen({ route }: StaticScreenProps<{ id: string }>) {
   const myReview = query.data?.myReview
   const hasReviewed = Boolean(useUnsentReview(id) ?? myReview)
 
-  const review = () => asMember(() => navigation.navigate('Review', { id }))
+  const review = () => asWriter(() => navigation.navigate('Review', { id }))
 
   const footer = (
     <View className="flex-row flex-wrap gap-2.5">

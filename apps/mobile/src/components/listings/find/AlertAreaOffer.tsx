@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useAlertArea, useSetAlertArea } from '../../../hooks/api/use-alert-area'
-import { useAsMember } from '../../../hooks/use-as-member'
+import { useAsWriter } from '../../../hooks/use-as-member'
 import { changeBrowsing, useBrowsing } from '../../../hooks/use-browsing'
 import { usePushPermission } from '../../../hooks/use-push-permission'
 import { useMember } from '../../../store/session'
@@ -15,7 +15,7 @@ const withdraw = () => changeBrowsing({ wasOfferedAlerts: true })
 /** Offers, once, to make the searched area one's alert area. */
 export function AlertAreaOffer({ area }: { area: Area }) {
   const { t } = useTranslation()
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const { wasOfferedAlerts } = useBrowsing()
   const current = useAlertArea().data
   const setting = useSetAlertArea()
@@ -37,7 +37,7 @@ export function AlertAreaOffer({ area }: { area: Area }) {
           variant="link"
           label={t('alertArea.accept')}
           isBusy={setting.isBusy}
-          onPress={() => asMember(accept)}
+          onPress={() => asWriter(accept)}
         />
         <Button isCompact variant="link" label={t('alertArea.decline')} onPress={withdraw} />
       </Notice>
