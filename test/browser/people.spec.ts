@@ -137,6 +137,22 @@ test('a member can be blocked from their profile or their post', async ({ server
   expect((await ana.api.listBlocked({})).items).toHaveLength(2)
 })
 
+test("a blocked member's comments on one's posts go without unblocking them", async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(server.member))
+  const { id: postId } = await addPost(ana)
+  await addComment(ben, postId)
+  await ana.api.blockMember({ id: ben.id })
+  const page = await openApp({ as: ana, at: '/settings/blocked' })
+  await button(page, 'Ben').click()
+  await button(page, 'Delete their comments').click()
+  await answerDialog(page, 'Delete')
+  await expect(text(page, 'Your posts now have no comments by Ben')).toBeVisible()
+  expect((await server.guest().listComments({ postId })).items).toEqual([])
+})
+
 test('a block empties both badges of three messages and a comment', async ({ server, openApp }) => {
   const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(server.member))
   const post = await addPost(ben)

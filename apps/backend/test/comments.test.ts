@@ -93,3 +93,16 @@ it('lets a blocked member delete their comment, but not reword it unseen', async
   expect((await guest.listComments({ postId })).items).toMatchObject([{ text }])
   expect(await outcomeOf(ben.api.deleteComment({ id }))).toBe('ok')
 })
+
+it("deletes all of a blocked member's comments on one's own posts, and no others", async () => {
+  const ben = await server.member()
+  const posts = await Promise.all([maya, maya, priya].map(author => addPost(author)))
+  for (const { id } of posts) await Promise.all([ben, ben, tom].map(each => addComment(each, id)))
+  await maya.api.blockMember({ id: ben.id })
+
+  await maya.api.deleteCommentsBy({ id: ben.id })
+  await maya.api.deleteCommentsBy({ id: ben.id })
+  expect(await Promise.all(posts.map(({ id }) => countOn(id)))).toEqual([1, 1, 3])
+  const { items } = await guest.listComments({ postId: posts[0].id })
+  expect(items).toMatchObject([{ author: { id: tom.id } }])
+})

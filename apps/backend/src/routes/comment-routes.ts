@@ -1,6 +1,12 @@
 import type { commentEndpoints } from '@whiskerhood/shared'
 import type { Parts } from '../parts'
-import { createComment, deleteComment, editComment, listComments } from '../services/posts/comments'
+import {
+  createComment,
+  deleteComment,
+  deleteCommentsBy,
+  editComment,
+  listComments,
+} from '../services/posts/comments'
 import type { Handlers } from './handlers'
 
 export const createCommentRoutes = ({ db }: Parts): Handlers<typeof commentEndpoints> => ({
@@ -8,4 +14,5 @@ export const createCommentRoutes = ({ db }: Parts): Handlers<typeof commentEndpo
   createComment: ({ viewer, input }) => createComment(db, viewer.id, input),
   editComment: ({ viewer, input }) => editComment(db, viewer.id, input),
   deleteComment: ({ viewer, input }) => deleteComment(db, viewer.id, input.id),
+  deleteCommentsBy: ({ viewer, input }) => deleteCommentsBy(db, viewer.id, input.id),
 })

@@ -63,4 +63,11 @@ export const commentEndpoints = {
     access: 'member',
     input: z.object({ id: idField }),
   },
+  deleteCommentsBy: {
+    summary: "Delete all of a member's comments on your posts, even across a block",
+    method: 'DELETE',
+    path: '/members/:id/comments',
+    access: 'member',
+    input: z.object({ id: idField }),
+  },
 } satisfies EndpointGroup

@@ -1,5 +1,5 @@
 import type { Comment, Input, Page } from '@whiskerhood/shared'
-import sql from 'sql-template-tag'
+import sql, { type Sql } from 'sql-template-tag'
 import type { Queries } from '../../db/database'
 import { oldestFirst, paging } from '../../db/paging'
 import { insertAlerts, type RaisedAlerts } from '../alerts/raise'
@@ -87,9 +87,17 @@ export async function editComment(db: Queries, memberId: string, input: Input<'e
   return getComment(db, memberId, input.id)
 }
 
-export async function deleteComment(db: Queries, memberId: string, id: string): Promise<void> {
-  const deleted = await db.run(sql`
+/** Empties the `comments c` on `posts p` that meet a condition. */
+const erase = (db: Queries, condition: Sql) =>
+  db.run(sql`
     UPDATE comments c SET text = '', deleted_at = coalesce(c.deleted_at, now()) FROM posts p
-    WHERE c.id = ${id} AND p.id = c.post_id AND ${memberId} IN (c.author_id, p.author_id)`)
+    WHERE p.id = c.post_id AND ${condition}`)
+
+export async function deleteComment(db: Queries, memberId: string, id: string): Promise<void> {
+  const deleted = await erase(db, sql`c.id = ${id} AND ${memberId} IN (c.author_id, p.author_id)`)
   if (!deleted) await requireAuthor(db, memberId, 'comments', id)
+}
+
+export async function deleteCommentsBy(db: Queries, postAuthorId: string, commenterId: string) {
+  await erase(db, sql`c.author_id = ${commenterId} AND p.author_id = ${postAuthorId}`)
 }

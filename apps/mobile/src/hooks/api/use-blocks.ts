@@ -1,5 +1,6 @@
 import type { MemberSummary } from '@whiskerhood/shared'
 import Ban from 'lucide-react-native/icons/ban'
+import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 import { api } from '../../lib/api'
 import { keys } from '../../lib/queries/keys'
@@ -7,7 +8,7 @@ import { forgetMember } from '../../lib/queries/member-cache'
 import { queryClient } from '../../lib/queries/query-client'
 import type { MenuItem } from '../../store/overlays'
 import { currentAccount } from '../../store/session'
-import { useAsMember } from '../use-as-member'
+import { useAsWriter } from '../use-as-member'
 import { useAction } from './use-action'
 import { usePagedQuery } from './use-paged-query'
 
@@ -31,7 +32,7 @@ async function unblock(id: string): Promise<void> {
 /** It needs a connection: nobody should believe in a block that does not hold yet. */
 export function useBlock({ id, displayName: name }: Named) {
   const { t } = useTranslation()
-  const asMember = useAsMember()
+  const asWriter = useAsWriter()
   const action = useAction(block, {
     question: {
       title: t('blocks.blockTitle', { name }),
@@ -47,7 +48,7 @@ export function useBlock({ id, displayName: name }: Named) {
     label: t('blocks.blockNamed', { name }),
     icon: Ban,
     isDestructive: true,
-    onPress: () => asMember(async () => (await run()) && onBlocked?.()),
+    onPress: () => asWriter(async () => (await run()) && onBlocked?.()),
   })
   return { run, menuItem }
 }
@@ -63,4 +64,19 @@ export function useUnblock({ id, displayName: name }: Named) {
     done: t('blocks.unblocked', { name }),
   })
   return { run: () => run(id), isBusy }
+}
+
+/** A block hides the member's comments from the one person who could otherwise delete each. */
+export function useDeleteCommentsBy({ id, displayName: name }: Named): MenuItem {
+  const { t } = useTranslation()
+  const { run } = useAction(() => api.deleteCommentsBy({ id }), {
+    question: {
+      title: t('blocks.deleteCommentsTitle', { name }),
+      body: t('blocks.deleteCommentsBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    done: t('blocks.commentsDeleted', { name }),
+  })
+  return { label: t('blocks.deleteComments'), icon: Trash, isDestructive: true, onPress: run }
 }

@@ -58,8 +58,14 @@ export const blocks = {
   blockNamed: 'Block {{name}}',
   blockTitle: 'Block {{name}}?',
   blockBody:
-    'Neither of you will see, follow or message the other. They get no alert.\n\nOthers still see their comments on your posts, so report or delete those first.',
+    'Neither of you will see, follow or message the other. They get no alert.\n\nOthers still see their comments on your posts. You can delete those under Settings, Blocked members.',
   blocked: 'You blocked {{name}}',
+  hint: 'Tap a name to report that member, or to delete their comments on your posts.',
+  deleteComments: 'Delete their comments',
+  deleteCommentsTitle: 'Delete the comments by {{name}}?',
+  deleteCommentsBody:
+    'All that they wrote on your posts goes, for everyone. This cannot be undone.',
+  commentsDeleted: 'Your posts now have no comments by {{name}}',
   unblock: 'Unblock',
   unblockNamed: 'Unblock {{name}}',
   unblockTitle: 'Unblock {{name}}?',

@@ -58,8 +58,14 @@ export const blocks = {
   blockNamed: 'Bloquear a {{name}}',
   blockTitle: '¿Bloquear a {{name}}?',
   blockBody:
-    'Esta persona no podrá verte, seguirte ni escribirte, ni tú a ella. No recibirá ningún aviso.\n\nLos demás seguirán viendo sus comentarios en tus publicaciones: denúncialos o elimínalos antes.',
+    'Esta persona no podrá verte, seguirte ni escribirte, ni tú a ella. No recibirá ningún aviso.\n\nLos demás seguirán viendo sus comentarios en tus publicaciones. Puedes eliminarlos en Ajustes, Miembros bloqueados.',
   blocked: 'Has bloqueado a {{name}}',
+  hint: 'Toca un nombre para denunciar a esa persona o eliminar sus comentarios en tus publicaciones.',
+  deleteComments: 'Eliminar sus comentarios',
+  deleteCommentsTitle: '¿Eliminar los comentarios de {{name}}?',
+  deleteCommentsBody:
+    'Nadie volverá a ver lo que escribió en tus publicaciones. No se puede deshacer.',
+  commentsDeleted: 'Ya no hay comentarios de {{name}} en tus publicaciones',
   unblock: 'Desbloquear',
   unblockNamed: 'Desbloquear a {{name}}',
   unblockTitle: '¿Desbloquear a {{name}}?',

@@ -6,7 +6,8 @@ import { Button } from '../../components/ui/Button'
 import { EmptyState } from '../../components/ui/EmptyState'
 import { PagedList } from '../../components/ui/PagedList'
 import { Screen } from '../../components/ui/Screen'
-import { useBlocked, useUnblock } from '../../hooks/api/use-blocks'
+import { Text } from '../../components/ui/Text'
+import { useBlocked, useDeleteCommentsBy, useUnblock } from '../../hooks/api/use-blocks'
 import { useReport } from '../../hooks/api/use-reports'
 import { showMenu } from '../../store/overlays'
 
@@ -15,9 +16,10 @@ function BlockedRow({ member }: { member: MemberSummary }) {
   const unblock = useUnblock(member)
   // Their profile no longer opens, so it is reported from here.
   const report = useReport({ targetType: 'profile', targetId: member.id })
+  const deleteComments = useDeleteCommentsBy(member)
   return (
     <View className="py-2">
-      <MemberLine member={member} onPress={() => showMenu([report.menuItem])}>
+      <MemberLine member={member} onPress={() => showMenu([report.menuItem, deleteComments])}>
         <Button
           isCompact
           variant="outline"
@@ -33,10 +35,18 @@ function BlockedRow({ member }: { member: MemberSummary }) {
 
 export function BlockedScreen() {
   const { t } = useTranslation()
+  const blocked = useBlocked()
   return (
     <Screen title={t('blocks.title')}>
       <PagedList
-        list={useBlocked()}
+        list={blocked}
+        header={
+          blocked.items.length > 0 ? (
+            <Text variant="small" color="muted" className="pb-2">
+              {t('blocks.hint')}
+            </Text>
+          ) : undefined
+        }
         renderItem={member => <BlockedRow member={member} />}
         empty={
           <EmptyState scene="nap" title={t('blocks.emptyTitle')} body={t('blocks.emptyBody')} />
