@@ -67,11 +67,10 @@ test('a stored database migrates to the same schema as a new one', async ({ serv
 })
 
 test('stored listings are given their cells', async ({ server }) => {
-  const cellsIn = (table: string) =>
-    server.query(`SELECT DISTINCT lat, lng FROM ${table} ORDER BY lat, lng`)
-  const cells = await cellsIn('listing_cells')
-  expect(cells).not.toEqual([])
-  expect(cells).toEqual(await cellsIn('listings'))
+  const counted = 'SELECT lat, lng, count(*) FROM listings GROUP BY 1, 2 ORDER BY 1, 2'
+  const stored = 'SELECT lat, lng, listing_count AS count FROM listing_cells ORDER BY 1, 2'
+  expect(await server.query(stored)).not.toEqual([])
+  expect(await server.query(stored)).toEqual(await server.query(counted))
 })
 
 test('a stored phone opens whole, and its unsent work reaches the stored server', async ({

@@ -1,19 +1,29 @@
--- Every grid cell that has held a listing. A deep page of a search passes the nearer cells, where it
+-- Every grid cell that holds a listing. A deep page of a search passes the nearer cells, where it
 -- would otherwise pass each of their listings.
 CREATE TABLE listing_cells (
   lat float8 NOT NULL,
   lng float8 NOT NULL,
+  listing_count int NOT NULL,
   spot cube GENERATED ALWAYS AS (spot_at(lat, lng)) STORED,
   PRIMARY KEY (lat, lng)
 );
 
-CREATE FUNCTION add_listing_cell() RETURNS trigger LANGUAGE plpgsql AS $$
+-- A cell goes with its last listing, since it would still tell where someone lived.
+CREATE FUNCTION count_listings_in_cells() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO listing_cells VALUES (NEW.lat, NEW.lng) ON CONFLICT DO NOTHING;
+  IF TG_OP <> 'DELETE' AND NEW.deleted_at IS NULL THEN
+    INSERT INTO listing_cells AS cell VALUES (NEW.lat, NEW.lng, 1)
+    ON CONFLICT (lat, lng) DO UPDATE SET listing_count = cell.listing_count + 1;
+  END IF;
+  IF TG_OP <> 'INSERT' AND OLD.deleted_at IS NULL THEN
+    UPDATE listing_cells SET listing_count = listing_count - 1 WHERE (lat, lng) = (OLD.lat, OLD.lng);
+    DELETE FROM listing_cells WHERE (lat, lng, listing_count) = (OLD.lat, OLD.lng, 0);
+  END IF;
   RETURN NULL;
 END $$;
-CREATE TRIGGER add_listing_cell AFTER INSERT OR UPDATE OF lat, lng ON listings
-FOR EACH ROW WHEN (NEW.deleted_at IS NULL) EXECUTE FUNCTION add_listing_cell();
+CREATE TRIGGER count_listings_in_cells AFTER INSERT OR UPDATE OF lat, lng, deleted_at OR DELETE
+ON listings FOR EACH ROW EXECUTE FUNCTION count_listings_in_cells();
 
-INSERT INTO listing_cells SELECT DISTINCT lat, lng FROM listings WHERE deleted_at IS NULL;
+INSERT INTO listing_cells
+SELECT lat, lng, count(*) FROM listings WHERE deleted_at IS NULL GROUP BY lat, lng;
 CREATE INDEX listing_cells_nearby ON listing_cells USING gist (spot);

@@ -13,7 +13,7 @@ import {
   enter,
   moveOn,
 } from './community'
-import { addListing, bristol } from './listings'
+import { addListing, bristol, northOf } from './listings'
 import { addMessage } from './messages'
 import { decide, report } from './reports'
 import { addSighting, sightingsSeenBy } from './sightings'
@@ -97,7 +97,7 @@ async function keepCats(maya: Actor, { server, tom, moderator, missing, competit
   for (const { id } of await sightingsSeenBy(maya, own.id))
     await maya.api.blockSightingSender({ id })
 
-  await addListing(maya, { kind: 'stray' })
+  await addListing(maya, { kind: 'stray', ...northOf(bristol, 1) })
   const { id } = await addListing(maya, {
     kind: 'adoption',
     contactMode: 'phone',
